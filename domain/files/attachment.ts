@@ -1,0 +1,49 @@
+export const MAX_ATTACHMENTS = 10;
+export const MAX_FILE_BYTES = 10 * 1024 ** 2;
+
+export const FILE_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'application/pdf'] as const;
+export type FileType = (typeof FILE_TYPES)[number];
+
+/** The server records only `uploaded`; the other two describe a file still on the device. */
+export type UploadState = 'pending' | 'uploaded' | 'failed';
+
+/** Only photos have a thumbnail. */
+export type FileVariant = 'full' | 'thumbnail';
+
+export interface Attachment {
+  id: string;
+  requestId: string;
+  submitterId: string;
+  storagePath: string;
+  /** Type, size and hash describe the stored bytes: a HEIC upload is kept as a JPEG. */
+  mimeType: FileType;
+  sizeBytes: number;
+  sha256: string;
+  fileName: string;
+  uploadedAt: number;
+  uploadState: UploadState;
+  /** Set by the submit that includes the file. From then on it can never change or go. */
+  sealed: boolean;
+}
+
+export interface FileAddress {
+  orgId: string;
+  requestId: string;
+  attachmentId: string;
+}
+
+export function storagePathOf(orgId: string, requestId: string, attachmentId: string): string {
+  return `${orgId}/${requestId}/${attachmentId}`;
+}
+
+// Firestore reserves ids that begin with two underscores.
+const ID = /^(?!__)[\w-]{1,128}$/;
+
+export function parseStoragePath(storagePath: string): FileAddress | null {
+  const ids = storagePath.split('/');
+  const [orgId, requestId, attachmentId] = ids;
+  const wellFormed = ids.length === 3 && ids.every((id) => ID.test(id));
+  return wellFormed && orgId && requestId && attachmentId
+    ? { orgId, requestId, attachmentId }
+    : null;
+}

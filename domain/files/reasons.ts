@@ -1,0 +1,11 @@
+export type FileReason =
+  | 'fileTypeNotSupported'
+  | 'fileTooLarge'
+  | 'fileEmpty'
+  | 'fileDamaged'
+  | 'tooManyPixels'
+  | 'tooManyFiles'
+  | 'fileNotFound'
+  | 'fileIdUsed'
+  | 'fileSealed'
+  | 'filesClosed';
