@@ -1,0 +1,1 @@
+export type InviteReason = 'inviteMalformed' | 'inviteUnknown' | 'inviteUsed' | 'inviteExpired';

@@ -1,0 +1,15 @@
+export type OrganizationReason =
+  | 'rolesMissing'
+  | 'lastAdmin'
+  | 'managerInactive'
+  | 'managerIsSelf'
+  | 'managerCycle'
+  | 'memberGone'
+  | 'categoryNameTaken'
+  | 'tooManyCategories'
+  | 'lastCategory'
+  | 'stageCount'
+  | 'approversMissing'
+  | 'approverInactive'
+  | 'tooManyApprovers'
+  | 'workflowChanged';

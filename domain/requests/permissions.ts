@@ -1,0 +1,72 @@
+import { holds, isReviewer, type Member, oversees } from '../organization/member';
+import { refuse } from '../problems';
+import type { StoredRequest, SubmittedRequest } from './request';
+
+// Screens show a button by the same function that the server allows its command by.
+
+export function owns(member: Member, request: StoredRequest): boolean {
+  return member.active && member.id === request.submitterId;
+}
+
+export function mayRead(member: Member, request: StoredRequest): boolean {
+  if (owns(member, request)) return true;
+  if (request.status === 'draft' || !member.active) return false;
+  return oversees(member) || request.participantIds.includes(member.id);
+}
+
+/** Editing takes in adding and removing files. */
+export function mayEdit(member: Member, request: StoredRequest): boolean {
+  return (
+    owns(member, request) && (request.status === 'draft' || request.status === 'changes_requested')
+  );
+}
+
+export function mayDelete(member: Member, request: StoredRequest): boolean {
+  return owns(member, request) && request.status === 'draft';
+}
+
+export function mayWithdraw(member: Member, request: StoredRequest): boolean {
+  return owns(member, request) && request.status === 'pending';
+}
+
+export function isEligible(member: Member, request: Pick<StoredRequest, 'submitterId'>): boolean {
+  return isReviewer(member) && member.id !== request.submitterId;
+}
+
+export function mayReview(member: Member, request: StoredRequest): boolean {
+  return (
+    request.status === 'pending' &&
+    request.currentApproverIds.includes(member.id) &&
+    isEligible(member, request)
+  );
+}
+
+/** A request sent back to someone who has since gone would otherwise stay open for ever. */
+export function mayCloseAbandoned(
+  member: Member,
+  request: StoredRequest,
+  submitter: Member,
+): boolean {
+  return request.status === 'changes_requested' && !submitter.active && holds(member, 'admin');
+}
+
+export function mayPay(member: Member, request: StoredRequest): boolean {
+  return request.status === 'approved' && holds(member, 'finance');
+}
+
+/** The state of a request that a person had before them when they chose to act. */
+export interface Seen {
+  requestId: string;
+  stageIndex: number;
+  revision: number;
+}
+
+export function seenOf({ id, stageIndex, revision }: SubmittedRequest): Seen {
+  return { requestId: id, stageIndex, revision };
+}
+
+export function checkFresh(request: SubmittedRequest, seen: Seen): void {
+  if (request.revision !== seen.revision || request.stageIndex !== seen.stageIndex) {
+    refuse('alreadyUpdated');
+  }
+}
