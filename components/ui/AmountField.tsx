@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useWatch, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { formatAmount, parseAmount } from '@/domain/money';
+import { deviceLocale } from '@/lib/locale';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+/** Holds the text as typed, and shows beneath it how that was understood. Adds the currency to the label. */
+export function AmountField<Values extends FieldValues, Output>({
+  currency,
+  label,
+  hint,
+  ...props
+}: TextFieldProps<Values, Output> & { currency: string }): ReactElement {
+  const { t } = useTranslation();
+  const typed: string = useWatch({ control: props.control, name: props.name }) ?? '';
+  const amount = parseAmount(typed, currency, deviceLocale);
+  return (
+    <TextField
+      {...props}
+      label={t('common.amountIn', { label, currency })}
+      hint={amount.ok ? formatAmount(amount.amountMinor, currency, deviceLocale) : hint}
+      inputMode="decimal"
+      autoComplete="off"
+      inputStyle={styles.amount}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { fontSize: 19, fontWeight: '700' },
+});

@@ -1,0 +1,110 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { CONTROL_HEIGHT, radius, space, TOUCH_TARGET } from '@/constants/layout';
+import type { Palette } from '@/constants/palette';
+import { usePalette } from '@/contexts/theme';
+
+import { Row } from './Row';
+import { Text } from './Text';
+
+type Variant = 'main' | 'outline' | 'danger' | 'link';
+
+/** Something that a banner or an empty state offers to do. */
+export interface Action {
+  label: string;
+  onPress(): void;
+}
+
+interface Props extends Action {
+  variant?: Variant;
+  icon?: LucideIcon;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  disabled?: boolean;
+  /** A fuller name for screen readers. It must start with `label`. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const InButtonRow = createContext(false);
+
+export function Button({
+  label,
+  onPress,
+  variant = 'main',
+  icon: Icon,
+  busy = false,
+  disabled = false,
+  accessibilityLabel,
+  style,
+}: Props): ReactElement {
+  const { color, ...surface } = coloursOf(usePalette())[variant];
+  const inRow = useContext(InButtonRow);
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        surface,
+        variant === 'link' && styles.link,
+        inRow && styles.sharing,
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      <View style={styles.content}>
+        {busy && <ActivityIndicator aria-hidden color={color} />}
+        {Icon && !busy && <Icon aria-hidden size={18} color={color} />}
+        <Text variant="strong" style={[styles.label, { color }]}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+/** Buttons that share a line, and wrap when their labels do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <InButtonRow value>
+      <Row wrap>{children}</Row>
+    </InButtonRow>
+  );
+}
+
+type Colours = Record<'color' | 'backgroundColor' | 'borderColor', string>;
+
+function coloursOf({ accent, onAccent, text, outline, tones }: Palette): Record<Variant, Colours> {
+  const backgroundColor = 'transparent';
+  return {
+    main: { color: onAccent, backgroundColor: accent, borderColor: accent },
+    outline: { color: text, backgroundColor, borderColor: outline },
+    danger: { color: tones.red.ink, backgroundColor, borderColor: tones.red.ink },
+    link: { color: tones.gold.ink, backgroundColor, borderColor: backgroundColor },
+  };
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: CONTROL_HEIGHT,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+    borderWidth: 1,
+  },
+  link: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
+  sharing: { flexGrow: 1 },
+  disabled: { opacity: 0.45 },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

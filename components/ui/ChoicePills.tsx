@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { radius, space, TOUCH_TARGET } from '@/constants/layout';
+import { themedStyles } from '@/contexts/theme';
+
+import { Text } from './Text';
+import { Toggle } from './Toggle';
+
+export interface Option<T extends string = string> {
+  value: T;
+  label: string;
+}
+
+interface Props<T extends string> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<T>[];
+  value: T;
+  onChange(value: T): void;
+}
+
+export function ChoicePills<T extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.pills}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Toggle
+            key={option.value}
+            role="radio"
+            checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.pill, chosen && styles.chosen]}
+          >
+            <Text variant="label" style={chosen && styles.chosenLabel}>
+              {option.label}
+            </Text>
+          </Toggle>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  // Runs under the padding of the screen or card, so that pills scroll to its very edge.
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  pills: { gap: space.sm, paddingHorizontal: space.lg },
+  pill: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+    outlineOffset: -2,
+  },
+  chosen: { borderColor: palette.text, backgroundColor: palette.text },
+  chosenLabel: { color: palette.card },
+}));

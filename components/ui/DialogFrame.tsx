@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, shadow, space } from '@/constants/layout';
+import { themedStyles } from '@/contexts/theme';
+
+import { ButtonRow } from './Button';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+
+export interface DialogProps {
+  title: string;
+  /** Called for Escape, Android's back button and a press outside. */
+  onClose(): void;
+  /** Buttons, which stay in view while the content scrolls. */
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** The window that `Dialog` and `confirm` share. `above` is drawn over the whole of it. */
+export function DialogFrame({
+  title,
+  onClose,
+  actions,
+  children,
+  above,
+}: DialogProps & { above?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.window}>
+        <Scrim onPress={onClose} />
+        <View
+          style={[styles.dialog, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
+        >
+          <Text role="heading" aria-level={2} variant="headline" style={styles.title}>
+            {title}
+          </Text>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            <ButtonRow>{actions}</ButtonRow>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  window: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    padding: space.xs,
+    borderRadius: radius.sheet,
+    backgroundColor: palette.card,
+    boxShadow: shadow.floating,
+  },
+  title: { padding: space.lg, paddingBottom: space.sm },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  actions: { padding: space.lg },
+}));

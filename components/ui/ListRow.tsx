@@ -1,0 +1,84 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider, TouchableRipple } from 'react-native-paper';
+
+import { space } from '@/constants/layout';
+import type { Tone } from '@/constants/palette';
+import { usePalette } from '@/contexts/theme';
+
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export interface RowContent {
+  title: string;
+  subtitle?: string;
+  /** Shown on a tile of the given `tone`. */
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** In place of the tile, such as an `Avatar`. */
+  leading?: ReactNode;
+}
+
+interface Props extends RowContent {
+  trailing?: ReactNode;
+  /** Makes the row one button, with a chevron. `trailing` must then hold no control. */
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const content = (
+    <Row gap="md" style={styles.row}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" soft>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {onPress && <ChevronRight aria-hidden size={18} color={palette.soft} />}
+    </Row>
+  );
+  if (!onPress) return content;
+  return (
+    <TouchableRipple role="button" onPress={() => onPress()} style={styles.button}>
+      {content}
+    </TouchableRipple>
+  );
+}
+
+/** The card around `ListRow`s, `CheckRow`s and `SwitchRow`s, with a hairline between them. */
+export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card style={styles.group}>
+      {Children.map(Children.toArray(children), (row, index) => (
+        <>
+          {index > 0 && <Divider horizontalInset />}
+          {row}
+        </>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 0, padding: 0, overflow: 'hidden' },
+  row: { minHeight: 56, paddingHorizontal: space.lg, paddingVertical: space.md },
+  words: { flex: 1 },
+  button: { outlineOffset: -2 },
+});

@@ -1,0 +1,91 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { radius, shadow, space } from '@/constants/layout';
+import { useQuestion, type OpenQuestion } from '@/lib/stores/confirm';
+import { useToast, type Toast } from '@/lib/stores/toast';
+
+import { Button } from './Button';
+import { DialogFrame } from './DialogFrame';
+import { Notice } from './Notice';
+import { Text } from './Text';
+
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/**
+ * Draws toasts and `confirm` questions. The app mounts one, and so does each dialog and sheet.
+ * Only the newest draws: a modal covers all else, and iOS opens a second only from inside it.
+ */
+export function Overlays(): ReactElement | null {
+  const id = useId();
+  const onTop = useHosts(({ ids }) => ids.at(-1) === id);
+  const question = useQuestion((state) => state.current);
+  const toast = useToast((state) => state.current);
+
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+
+  if (!onTop) return null;
+  return (
+    <>
+      {toast && <ToastBanner {...toast} />}
+      {question && <QuestionDialog {...question} />}
+    </>
+  );
+}
+
+function ToastBanner({ message, tone }: Toast): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.toastLane, { top: top + space.sm }]}>
+      <View style={styles.toast}>
+        <Notice message={message} tone={tone} />
+      </View>
+    </View>
+  );
+}
+
+function QuestionDialog({
+  title,
+  message,
+  action,
+  destructive,
+  answer,
+}: OpenQuestion): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DialogFrame
+      title={title}
+      onClose={() => answer(false)}
+      actions={
+        <>
+          <Button variant="outline" label={t('common.cancel')} onPress={() => answer(false)} />
+          <Button
+            variant={destructive ? 'danger' : 'main'}
+            label={action}
+            onPress={() => answer(true)}
+          />
+        </>
+      }
+    >
+      <Text soft>{message}</Text>
+    </DialogFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // At the top, where neither the keyboard nor a bottom bar can hide it.
+  toastLane: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: { width: '100%', maxWidth: 440, borderRadius: radius.field, boxShadow: shadow.floating },
+});

@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { column, space } from '@/constants/layout';
+import { themedStyles } from '@/contexts/theme';
+
+import { IconButton } from './IconButton';
+import { IconTile } from './IconTile';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?(): void;
+  /** A tile before the title, on screens with no way back. */
+  icon?: LucideIcon;
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  icon,
+  actions,
+}: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      <Row gap="md" style={styles.content}>
+        {onBack && (
+          <IconButton icon={ChevronLeft} tone="grey" label={t('common.back')} onPress={onBack} />
+        )}
+        {icon && <IconTile icon={icon} />}
+        <View style={styles.words}>
+          <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" soft numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions && <Row gap="xs">{actions}</Row>}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  header: { borderBottomWidth: 1, borderColor: palette.hairline, backgroundColor: palette.card },
+  content: { ...column, minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  words: { flex: 1 },
+}));

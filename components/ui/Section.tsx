@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/layout';
+
+import { Text } from './Text';
+
+export function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.section}>
+      <Text role="heading" aria-level={2} variant="overline" soft style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.md, marginTop: space.xs },
+  title: { marginHorizontal: space.xs, marginBottom: -space.xs },
+});
