@@ -1,3 +1,7 @@
+import * as z from 'zod';
+
+import { idSchema } from '../ids';
+
 export const MAX_ATTACHMENTS = 10;
 export const MAX_FILE_BYTES = 10 * 1024 ** 2;
 
@@ -36,14 +40,11 @@ export function storagePathOf(orgId: string, requestId: string, attachmentId: st
   return `${orgId}/${requestId}/${attachmentId}`;
 }
 
-// Firestore reserves ids that begin with two underscores.
-const ID = /^(?!__)[\w-]{1,128}$/;
+const pathSchema = z.tuple([idSchema, idSchema, idSchema]);
 
 export function parseStoragePath(storagePath: string): FileAddress | null {
-  const ids = storagePath.split('/');
-  const [orgId, requestId, attachmentId] = ids;
-  const wellFormed = ids.length === 3 && ids.every((id) => ID.test(id));
-  return wellFormed && orgId && requestId && attachmentId
-    ? { orgId, requestId, attachmentId }
-    : null;
+  const parsed = pathSchema.safeParse(storagePath.split('/'));
+  if (!parsed.success) return null;
+  const [orgId, requestId, attachmentId] = parsed.data;
+  return { orgId, requestId, attachmentId };
 }

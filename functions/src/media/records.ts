@@ -1,0 +1,76 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { Attachment, FileAddress } from '@/domain/files/attachment';
+import type { Member } from '@/domain/organization/member';
+import { type Path, paths } from '@/domain/paths';
+import { refuse } from '@/domain/problems';
+import { mayRead, owns } from '@/domain/requests/permissions';
+import type { StoredRequest } from '@/domain/requests/request';
+
+import { transactUntilFirst } from '../requests/commit';
+import { doc, read } from '../store';
+
+export interface FileRecord extends Attachment {
+  /** Names the chunks that hold the bytes. */
+  uploadId: string;
+  /** Of the bytes as they arrived, by which a repeated upload is known. */
+  sentSha256: string;
+}
+
+interface Ledger {
+  changes: number;
+  /** These stay taken, so that a slow upload cannot bring a removed file back. */
+  removedIds: string[];
+}
+
+export const recordsOf = ({ orgId, requestId }: FileAddress): Path<FileRecord> =>
+  `${paths.attachments(orgId, requestId)}`;
+
+const ledgerOf = ({ orgId, requestId }: FileAddress): Path<Ledger> =>
+  `${paths.requests(orgId)}/${requestId}/fileLedger`;
+
+export async function readableRequest(
+  member: Member,
+  address: FileAddress,
+  tx?: Transaction,
+): Promise<StoredRequest> {
+  const request = await read(doc(paths.requests(address.orgId), address.requestId), tx);
+  return request && mayRead(member, request) ? request : refuse('notFound');
+}
+
+export async function ownRequest(
+  member: Member,
+  address: FileAddress,
+  tx?: Transaction,
+): Promise<StoredRequest> {
+  const request = await readableRequest(member, address, tx);
+  return owns(member, request) ? request : refuse('notAllowed');
+}
+
+interface FileChange {
+  tx: Transaction;
+  request: StoredRequest;
+  removedIds: Set<string>;
+}
+
+/**
+ * Lets a submitter change their request's files, one change at a time. Reading the request in the
+ * transaction holds off a submit or a delete. Other changes to the files are caught by the ledger,
+ * which is written only if it is as it was, so `work` can read the records without locking them.
+ */
+export function changeFiles(
+  member: Member,
+  address: FileAddress,
+  work: (change: FileChange) => Promise<void>,
+): Promise<void> {
+  const ref = doc(ledgerOf(address), address.requestId);
+  return transactUntilFirst(async (tx) => {
+    const [request, before] = await Promise.all([ownRequest(member, address, tx), ref.get()]);
+    const removedIds = new Set(before.data()?.removedIds);
+    await work({ tx, request, removedIds });
+
+    const ledger = { changes: (before.data()?.changes ?? 0) + 1, removedIds: [...removedIds] };
+    if (before.updateTime) tx.update(ref, ledger, { lastUpdateTime: before.updateTime });
+    else tx.create(ref, ledger);
+  });
+}
