@@ -1,0 +1,3 @@
+import { createOrganization } from './create-organization';
+
+export const accountHandlers = { createOrganization };

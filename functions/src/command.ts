@@ -1,0 +1,48 @@
+import {
+  type CommandInput,
+  type CommandName,
+  type CommandResult,
+  commands,
+  envelopeSchema,
+} from '@/domain/commands';
+import { dayAt } from '@/domain/days';
+import { parseOrRefuse, refuse } from '@/domain/problems';
+
+import { accountHandlers } from './accounts/handlers';
+import { callable } from './callable';
+import { type Call, callerOf } from './caller';
+import { inviteHandlers } from './invites/handlers';
+import { organizationHandlers } from './organization/handlers';
+import { requestHandlers } from './requests/handlers';
+
+type Handlers = {
+  [Name in CommandName]: (input: CommandInput<Name>, call: Call) => Promise<CommandResult<Name>>;
+};
+
+const handlers: Handlers = {
+  ...accountHandlers,
+  ...inviteHandlers,
+  ...organizationHandlers,
+  ...requestHandlers,
+};
+
+function run<Name extends CommandName>(
+  name: Name,
+  input: unknown,
+  call: Call,
+): Promise<CommandResult<Name>> {
+  return handlers[name](parseOrRefuse(commands[name], input) as CommandInput<Name>, call);
+}
+
+/** One function serves every command, so that one warm instance spares them all a cold start. */
+export const command = callable({ memory: '512MiB' }, ({ auth, data }) => {
+  if (!auth) refuse('signedOut');
+  const { name, input, utcOffsetMinutes, ...ids } = parseOrRefuse(envelopeSchema, data);
+  const now = Date.now();
+  return run(name, input, {
+    ...ids,
+    caller: callerOf(auth.token),
+    now,
+    today: dayAt(now, utcOffsetMinutes),
+  });
+});

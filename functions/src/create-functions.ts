@@ -1,0 +1,12 @@
+import { command } from './command';
+import type { MailSender } from './mail/mail-sender';
+import { rerouteRequests } from './requests/reroute';
+
+export interface Dependencies {
+  mailSender: MailSender;
+}
+
+/** Every Cloud Function, under the name that it is deployed as. */
+export function createFunctions(_dependencies: Dependencies): Record<string, unknown> {
+  return { command, rerouteRequests };
+}

@@ -1,0 +1,4 @@
+import { createInvite } from './create-invite';
+import { joinOrganization } from './join';
+
+export const inviteHandlers = { createInvite, joinOrganization };

@@ -1,0 +1,28 @@
+import type { CommandInput } from '@/domain/commands';
+import { findCategory, withCategory } from '@/domain/organization/organization';
+import { paths } from '@/domain/paths';
+
+import type { Call } from '../caller';
+import { doc, readExisting } from '../store';
+import { administer } from './administer';
+
+export function renameOrganization(
+  { name }: CommandInput<'renameOrganization'>,
+  call: Call,
+): Promise<void> {
+  return administer(call, async ({ actor }, tx) => {
+    tx.update(doc(paths.organizations(), actor.orgId), { name });
+    return [{ kind: 'organizationRenamed', name }];
+  });
+}
+
+export function saveCategory(category: CommandInput<'saveCategory'>, call: Call): Promise<void> {
+  return administer(call, async ({ actor }, tx) => {
+    const ref = doc(paths.organizations(), actor.orgId);
+    const organization = await readExisting(ref, tx);
+    tx.update(ref, { categories: withCategory(organization, category) });
+    return [
+      { kind: 'categorySaved', category, before: findCategory(organization, category.id) ?? null },
+    ];
+  });
+}
