@@ -1,6 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { CONTROL_HEIGHT, radius, space, TOUCH_TARGET } from '@/constants/layout';
@@ -29,6 +36,11 @@ interface Props extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
+// Taking the focus from a field would show its error, and move the button from under the pointer.
+const keepFocus = Platform.select({
+  web: { onMouseDown: (event: MouseEvent) => event.preventDefault() },
+});
+
 const InButtonRow = createContext(false);
 
 export function Button({
@@ -45,6 +57,7 @@ export function Button({
   const inRow = useContext(InButtonRow);
   return (
     <TouchableRipple
+      {...keepFocus}
       borderless
       role="button"
       aria-label={accessibilityLabel ?? label}

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, shadow, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 
 import { ButtonRow } from './Button';
+import { ModalLayer } from './ModalLayer';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -29,13 +30,7 @@ export function DialogFrame({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.window}>
         <Scrim onPress={onClose} />
         <View
@@ -53,7 +48,7 @@ export function DialogFrame({
         </View>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </ModalLayer>
   );
 }
 

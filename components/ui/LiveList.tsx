@@ -25,6 +25,7 @@ export function LiveList<T>({ query, keyOf, renderItem, header, empty }: Props<T
   const continues = query.hasMore && rows.length > 0;
   return (
     <FlashList
+      tabIndex={0}
       data={rows}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View style={styles.block}>{renderItem(item)}</View>}

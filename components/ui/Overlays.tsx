@@ -1,10 +1,10 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 
 import { radius, shadow, space } from '@/constants/layout';
+import { usePalette } from '@/contexts/theme';
 import { useQuestion, type OpenQuestion } from '@/lib/stores/confirm';
 import { useToast, type Toast } from '@/lib/stores/toast';
 
@@ -12,25 +12,18 @@ import { Button } from './Button';
 import { DialogFrame } from './DialogFrame';
 import { Notice } from './Notice';
 import { Text } from './Text';
-
-const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+import { useCovered } from './use-covered';
 
 /**
  * Draws toasts and `confirm` questions. The app mounts one, and so does each dialog and sheet.
  * Only the newest draws: a modal covers all else, and iOS opens a second only from inside it.
  */
 export function Overlays(): ReactElement | null {
-  const id = useId();
-  const onTop = useHosts(({ ids }) => ids.at(-1) === id);
+  const covered = useCovered('overlays');
   const question = useQuestion((state) => state.current);
   const toast = useToast((state) => state.current);
 
-  useEffect(() => {
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
-
-  if (!onTop) return null;
+  if (covered) return null;
   return (
     <>
       {toast && <ToastBanner {...toast} />}
@@ -41,9 +34,10 @@ export function Overlays(): ReactElement | null {
 
 function ToastBanner({ message, tone }: Toast): ReactElement {
   const { top } = useSafeAreaInsets();
+  const { tint } = usePalette().tones[tone];
   return (
-    <View style={[styles.toastLane, { top: top + space.sm }]}>
-      <View style={styles.toast}>
+    <View style={[styles.toastLane, { top: top + space.xs }]}>
+      <View style={[styles.toast, { backgroundColor: tint }]}>
         <Notice message={message} tone={tone} />
       </View>
     </View>
@@ -82,10 +76,17 @@ const styles = StyleSheet.create({
   // At the top, where neither the keyboard nor a bottom bar can hide it.
   toastLane: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    left: space.sm,
+    right: space.sm,
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  toast: { width: '100%', maxWidth: 440, borderRadius: radius.field, boxShadow: shadow.floating },
+  toast: {
+    minHeight: 56,
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 440,
+    borderRadius: radius.field,
+    boxShadow: shadow.floating,
+  },
 });

@@ -51,6 +51,7 @@ export function Screen({
       <View style={styles.body}>
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,

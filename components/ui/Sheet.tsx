@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { themedStyles } from '@/contexts/theme';
 
 import { IconButton } from './IconButton';
 import { InputKind } from './InputBox';
+import { ModalLayer } from './ModalLayer';
 import { Overlays } from './Overlays';
 import { Row } from './Row';
 import { Scrim } from './Scrim';
@@ -42,13 +43,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props): ReactEleme
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <GestureHandlerRootView>
         <Scrim onPress={onClose} />
         <View style={styles.lane}>
@@ -86,7 +81,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props): ReactEleme
         </View>
         <Overlays />
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
