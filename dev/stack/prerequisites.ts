@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import net from 'node:net';
+import path from 'node:path';
+import { Problem } from './script';
+
+const BROWSERS = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+/** The full path of the first of `names` that is installed. */
+export function requireProgram(names: string[], whenMissing: string): string {
+  const folders = process.env.PATH?.split(path.delimiter) ?? [];
+  const places = names.flatMap((name) => folders.map((folder) => path.resolve(folder, name)));
+  const found = places.find((place) => existsSync(place));
+  if (!found) throw new Problem(whenMissing);
+  return found;
+}
+
+export function requireChromium(): string {
+  const chosen = process.env.CHROMIUM_PATH;
+  return requireProgram(
+    chosen ? [chosen] : BROWSERS,
+    'Chromium is missing: install it, or set CHROMIUM_PATH to it or to Chrome.',
+  );
+}
+
+export async function isListening(port: number): Promise<boolean> {
+  const socket = net.connect(port, '127.0.0.1');
+  try {
+    await once(socket, 'connect');
+    return true;
+  } catch {
+    return false;
+  } finally {
+    socket.destroy();
+  }
+}
+
+export async function requireFreePorts(ports: number[]): Promise<void> {
+  for (const port of ports) {
+    if (await isListening(port)) {
+      throw new Problem(
+        `Port ${port} is in use: stop what holds it, or move ours by setting POCKETBACK_PORT_OFFSET to a multiple of 100.`,
+      );
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { readdirSync, statSync, utimesSync } from 'node:fs';
+import path from 'node:path';
+import express from 'express';
+import { ROOT, type LocalStack } from './local-stacks';
+import { requireFreePorts } from './prerequisites';
+import { run } from './script';
+
+/** Keeps Expo's CLI from calling Expo's servers, none of which this project uses. */
+export const EXPO_LOCAL = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+const SOURCES = [
+  ...['app', 'assets', 'components', 'constants', 'contexts', 'domain', 'lib', 'dev/stack'],
+  ...['app.config.ts', 'babel.config.js', 'package-lock.json'],
+  ...['dev/index.ts', 'dev/emulated-services.ts'],
+];
+
+/** Serves the app as a static server would, exporting it first if its source has changed. */
+export async function serveWebBuild(stack: LocalStack): Promise<void> {
+  await requireFreePorts([stack.ports.web]);
+  const folder = path.join(stack.folder, 'web');
+  await exportIfStale(folder);
+
+  const server = express()
+    .use(express.static(folder))
+    .use((_request, response) => response.sendFile('index.html', { root: folder }))
+    .listen(stack.ports.web, stack.host);
+  await once(server, 'listening');
+}
+
+async function exportIfStale(folder: string): Promise<void> {
+  const page = path.join(folder, 'index.html');
+  const exportedAt = lastChange(page);
+  if (SOURCES.every((source) => lastChange(path.join(ROOT, source)) < exportedAt)) return;
+
+  console.log('Exporting the web app…');
+  const startedAt = new Date();
+  await run('expo', ['export', '--platform', 'web', '--output-dir', folder, 'dev'], {
+    env: EXPO_LOCAL,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  // A file saved during the export may have missed it.
+  utimesSync(page, startedAt, startedAt);
+}
+
+function lastChange(place: string): number {
+  const stats = statSync(place, { throwIfNoEntry: false });
+  const inside = stats?.isDirectory() ? readdirSync(place) : [];
+  return Math.max(stats?.mtimeMs ?? 0, ...inside.map((name) => lastChange(path.join(place, name))));
+}
