@@ -34,6 +34,7 @@ function phoneProject(platform) {
     transformIgnorePatterns: [
       '/node_modules/(?!@?(react-native|expo|react-navigation|firebase|sentry|gorhom|shopify)|lucide|standard-navigation|react-error-boundary)',
       ...preset.transformIgnorePatterns.slice(1),
+      '\\.cjs\\.js$',
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,

@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { testStack } from './dev/stack/local-stacks';
+import { requireChromium } from './dev/stack/prerequisites';
+import { urlOf } from './dev/stack/stack';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  testMatch: '*.spec.ts',
+  tsconfig: require.resolve('./tsconfig.json'),
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: urlOf(testStack, 'web'),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: requireChromium(),
+      // Nothing leaves this computer, not even Firestore's own check for a connection.
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+    },
+  },
+});
