@@ -2,6 +2,27 @@ import type { FileReason } from '@/domain/files/reasons';
 
 export const files = {
   open: '{{name}}, open',
+  position: '{{number}} of {{total}}',
+  page: 'Page {{number}} of {{total}}',
+  previous: 'Previous file',
+  next: 'Next file',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  rotate: 'Rotate',
+  save: 'Save or share',
+  saveFailed: 'The file could not be saved. Try again.',
+  cannotShow: {
+    title: 'This file can’t be shown here',
+    local: 'It will open once it has been uploaded.',
+    stored: 'Save it to open it in another app.',
+  },
+  locked: {
+    title: 'This PDF is locked',
+    message: 'Enter its password to read it. The password stays on this device.',
+    password: 'PDF password',
+    wrong: 'That password doesn’t open this PDF',
+    action: 'Unlock',
+  },
 } as const;
 
 export const fileProblems: Record<FileReason, string> = {

@@ -1,0 +1,3 @@
+export async function saveCopy(uri: string, name: string): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+}
