@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { t } from 'i18next';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import House from 'lucide-react-native/icons/house';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Settings from 'lucide-react-native/icons/settings';
+
+import { deferred } from '@/components/deferred';
+import { isReviewer, oversees } from '@/domain/organization/member';
+import { hapticTap } from '@/lib/haptics';
+
+import { asMember } from './access';
+import { HomeScreen } from './requests/HomeScreen';
+
+const ICONS = { Home: House, Inbox, Dashboard: ChartPie, Settings };
+
+export const Tabs = createBottomTabNavigator({
+  screenListeners: { tabPress: hapticTap },
+  screenOptions: ({ route }) => {
+    const name = route.name as keyof typeof ICONS;
+    const Icon = ICONS[name];
+    return {
+      headerShown: false,
+      title: t(`terms.tab.${name}`),
+      tabBarIcon: ({ color }) => <Icon color={color} size={22} />,
+    };
+  },
+  screens: {
+    Home: { screen: HomeScreen, linking: '' },
+    Inbox: {
+      if: asMember(isReviewer),
+      screen: deferred(async () => (await import('./inbox/InboxScreen')).InboxScreen),
+      linking: 'inbox',
+    },
+    Dashboard: {
+      if: asMember(oversees),
+      screen: deferred(async () => (await import('./dashboard/DashboardScreen')).DashboardScreen),
+      linking: 'dashboard',
+    },
+    Settings: {
+      screen: deferred(async () => (await import('./settings/SettingsScreen')).SettingsScreen),
+      linking: 'settings',
+    },
+  },
+});

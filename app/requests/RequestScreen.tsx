@@ -1,0 +1,8 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+
+export function RequestScreen(_props: StaticScreenProps<{ requestId: string }>): ReactElement {
+  return <Screen title="Request">{null}</Screen>;
+}

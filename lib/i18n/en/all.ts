@@ -1,0 +1,24 @@
+import { accounts } from './accounts';
+import { admin } from './admin';
+import { common } from './common';
+import { dashboard } from './dashboard';
+import { editor } from './editor';
+import { files } from './files';
+import { invites } from './invites';
+import { problems } from './problems';
+import { requests } from './requests';
+import { terms, time } from './terms';
+
+export const en = {
+  accounts,
+  admin,
+  common,
+  dashboard,
+  editor,
+  files,
+  invites,
+  problems,
+  requests,
+  terms,
+  time,
+};
