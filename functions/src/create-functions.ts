@@ -1,5 +1,6 @@
 import { command } from './command';
 import type { MailSender } from './mail/mail-sender';
+import { media } from './media/endpoint';
 import { rerouteRequests } from './requests/reroute';
 
 export interface Dependencies {
@@ -8,5 +9,5 @@ export interface Dependencies {
 
 /** Every Cloud Function, under the name that it is deployed as. */
 export function createFunctions(_dependencies: Dependencies): Record<string, unknown> {
-  return { command, rerouteRequests };
+  return { command, media, rerouteRequests };
 }

@@ -3,7 +3,7 @@ import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
 // Firebase ships this function in its React Native build, but leaves it out of its types.
 declare module 'firebase/auth' {
-  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+  export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
 }
 
 export const persistence: Persistence = getReactNativePersistence(AsyncStorage);
