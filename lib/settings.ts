@@ -27,14 +27,13 @@ export interface Settings {
   sentryDsn?: string;
 }
 
-/** Reads the settings of a production build, or throws an error that names every wrong one. */
-export function readSettings(variables: unknown): Settings {
+/** Reads the settings of a production build, or names every variable that is wrong. */
+export function readSettings(variables: unknown): { settings?: Settings; problems: string[] } {
   const { data, error } = variablesSchema.safeParse(variables ?? {});
   if (error) {
-    const problems = error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
-    throw new Error(`Pocketback is not set up: ${problems.join('; ')}. See docs/deployment.md.`);
+    return { problems: error.issues.map(({ path, message }) => `${path.join('.')} ${message}`) };
   }
-  return {
+  const settings = {
     firebase: {
       apiKey: data.POCKETBACK_FIREBASE_API_KEY,
       projectId: data.POCKETBACK_FIREBASE_PROJECT_ID,
@@ -44,4 +43,5 @@ export function readSettings(variables: unknown): Settings {
     webUrl: data.POCKETBACK_WEB_URL,
     sentryDsn: data.POCKETBACK_SENTRY_DSN,
   };
+  return { settings, problems: [] };
 }
