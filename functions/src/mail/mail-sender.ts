@@ -8,3 +8,6 @@ export interface Mail {
 export interface MailSender {
   send(mail: Mail): Promise<void>;
 }
+
+/** Thrown by a sender when the recipient was refused for good, so that trying again is pointless. */
+export class UndeliverableMail extends Error {}
