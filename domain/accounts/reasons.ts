@@ -1,1 +1,7 @@
-export type AccountReason = 'alreadyMember';
+export type AccountReason =
+  | 'emailMalformed'
+  | 'emailTaken'
+  | 'passwordTooShort'
+  | 'credentialsWrong'
+  | 'loginDisabled'
+  | 'alreadyMember';
