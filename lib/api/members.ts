@@ -1,0 +1,112 @@
+import { onlineManager } from '@tanstack/react-query';
+import { getCountFromServer } from 'firebase/firestore';
+import { useEffect } from 'react';
+
+import { useServices } from '@/contexts/services';
+import { idSchema } from '@/domain/ids';
+import type { Member, Role } from '@/domain/organization/member';
+import { keyWordOf, matchesSearch } from '@/domain/organization/member-search';
+import { paths } from '@/domain/paths';
+import { refuse } from '@/domain/problems';
+import type { SubmittedRequest } from '@/domain/requests/request';
+
+import { useMember } from '../stores/session';
+import {
+  type ListSpec,
+  type Live,
+  type LivePage,
+  PAGE_SIZE,
+  queryOf,
+  useLiveDocument,
+  useLiveList,
+  useLivePage,
+} from './live';
+
+export const MEMBER_FILTERS = ['active', 'noManager', 'inactive'] as const;
+export type MemberFilter = (typeof MEMBER_FILTERS)[number];
+
+type Conditions = NonNullable<ListSpec<Member>['where']>;
+
+const CONDITIONS: Record<MemberFilter, Conditions> = {
+  active: [['active', '==', true]],
+  noManager: [
+    ['active', '==', true],
+    ['managerId', '==', null],
+  ],
+  inactive: [['active', '==', false]],
+};
+
+/** Members by name. A search looks through everyone, whatever the filter. */
+export function useMemberPage(filter: MemberFilter, search: string): LivePage<Member> {
+  const word = keyWordOf(search);
+  const page = useLivePage({
+    path: paths.members(useMember().orgId),
+    where: word ? [['searchTerms', 'array-contains', word]] : CONDITIONS[filter],
+    orderBy: ['sortName', 'asc'],
+  });
+  const data = page.data?.filter((member) => matchesSearch(member, search));
+
+  // Firestore matches only one word, so the others can thin a page out before its end is reached.
+  const thin = page.hasMore && (data?.length ?? 0) < PAGE_SIZE;
+  const { loadMore } = page;
+  useEffect(() => {
+    if (thin) loadMore();
+  }, [thin, loadMore]);
+
+  return { ...page, data: thin && data?.length === 0 ? undefined : data };
+}
+
+/** Null when there is no such member, or no `id`. */
+export function useMemberById(id: string | null): Live<Member | null> {
+  const validId = idSchema.safeParse(id).data ?? null;
+  const live = useLiveDocument(paths.members(useMember().orgId), validId);
+  return validId === null ? { ...live, data: null } : live;
+}
+
+/** Up to 30 members, which is all that one Firestore query can name. */
+export function useMembersById(ids: string[]): Live<Member[]> {
+  const path = paths.members(useMember().orgId);
+  const live = useLiveList<Member>(
+    ids.length > 0 ? { path, where: [['id', 'in', [...ids].sort()]] } : null,
+  );
+  return ids.length > 0 ? live : { ...live, data: [] };
+}
+
+// Each of these is undefined until it is known.
+
+export function useAnyoneHolds(role: Role): boolean | undefined {
+  return useAtLeast(1, [['roles', 'array-contains', role], ...CONDITIONS.active]);
+}
+
+export function useAnyoneHasManager(): boolean | undefined {
+  return useAtLeast(1, [['managerId', '!=', null]]);
+}
+
+export function useHasColleagues(): boolean | undefined {
+  return useAtLeast(2, CONDITIONS.active);
+}
+
+function useAtLeast(limit: number, where: Conditions): boolean | undefined {
+  const { data } = useLiveList(
+    { path: paths.members(useMember().orgId), where, limit },
+    { saved: true },
+  );
+  return data && data.length === limit;
+}
+
+/** Counts, on the server and when asked, the requests that wait on a member. */
+export function useApprovalCounter({ orgId, id }: Member): () => Promise<number> {
+  const { firestore } = useServices();
+  return async () => {
+    if (!onlineManager.isOnline()) refuse('offline');
+    const waiting = queryOf(firestore, {
+      path: paths.requests<SubmittedRequest>(orgId),
+      where: [
+        ['status', '==', 'pending'],
+        ['currentApproverIds', 'array-contains', id],
+      ],
+    });
+    const counted = await getCountFromServer(waiting).catch(() => refuse('unreachable'));
+    return counted.data().count;
+  };
+}
