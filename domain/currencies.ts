@@ -70,11 +70,14 @@ function bare(sign: string): string {
 
 /** Whether `text` names this currency: its code, its sign, or the sign with a country, as in US$. */
 export function isSignOf(text: string, currency: string, locale: string): boolean {
-  const signs = (['narrowSymbol', 'symbol'] as const).map((currencyDisplay) =>
-    (0).toLocaleString(locale, { style: 'currency', currency, currencyDisplay }),
-  );
-  const qualified = [1, 2, 3].map((letters) => currency.slice(0, letters) + signs[0]);
-  return [currency, ...signs, ...qualified, ...(WRITTEN_SIGNS[currency] ?? [])]
-    .map(bare)
-    .includes(bare(text));
+  const signIn = (where: string, currencyDisplay: 'symbol' | 'narrowSymbol'): string =>
+    (0).toLocaleString(where, { style: 'currency', currency, currencyDisplay });
+  const narrow = signIn('en', 'narrowSymbol');
+  const signs = [
+    currency,
+    signIn(locale, 'symbol'),
+    ...[0, 1, 2, 3].map((letters) => currency.slice(0, letters) + narrow),
+    ...(WRITTEN_SIGNS[currency] ?? []),
+  ];
+  return signs.map(bare).includes(bare(text));
 }
