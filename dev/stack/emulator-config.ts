@@ -1,11 +1,14 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ROOT, type LocalStack } from './local-stacks';
-import { urlOf } from './stack';
 import { temporaryFolder } from './temporary-folder';
 
 /** Writes the stack's own firebase.json, and the parameters of its functions. */
-export async function writeEmulatorConfig(stack: LocalStack, host: string): Promise<void> {
+export async function writeEmulatorConfig(
+  stack: LocalStack,
+  host: string,
+  webUrl: string,
+): Promise<void> {
   const { web: _web, websocket, firestore, ...others } = stack.ports;
   const config = {
     firestore: { rules: path.join(ROOT, 'firestore.rules') },
@@ -18,10 +21,7 @@ export async function writeEmulatorConfig(stack: LocalStack, host: string): Prom
     },
   };
   await writeFile(path.join(stack.folder, 'firebase.json'), JSON.stringify(config, null, 2));
-  await writeFile(
-    path.join(stack.folder, 'functions/.env.local'),
-    `WEB_URL=${urlOf(stack, 'web')}\n`,
-  );
+  await writeFile(path.join(stack.folder, 'functions/.env.local'), `WEB_URL=${webUrl}\n`);
 }
 
 /** Gives the Firebase CLI a home of its own, apart from other stacks and any real account. */

@@ -9,7 +9,7 @@ import { emulatorEnvironment, writeEmulatorConfig } from './emulator-config';
 import { ROOT, type LocalStack } from './local-stacks';
 import { isListening, requireFreePorts, requireProgram } from './prerequisites';
 import { fail, onExit, Problem, start } from './script';
-import { PROJECT_ID } from './stack';
+import { PROJECT_ID, urlOf } from './stack';
 
 /**
  * Starts Auth, Firestore and Functions until the script ends, and gives the lines that they print.
@@ -17,7 +17,7 @@ import { PROJECT_ID } from './stack';
  */
 export async function startEmulators(
   stack: LocalStack,
-  { listenOn = stack.host, watch = false } = {},
+  { listenOn = stack.host, webUrl = urlOf(stack, 'web'), watch = false } = {},
 ): Promise<Interface> {
   await checkPrerequisites(stack);
   console.log('Starting the Firebase emulators…');
@@ -26,7 +26,7 @@ export async function startEmulators(
   const bundler = await bundleFunctions(entry, path.join(stack.folder, 'functions'));
   onExit(() => bundler.dispose());
   if (watch) await bundler.watch();
-  await writeEmulatorConfig(stack, listenOn);
+  await writeEmulatorConfig(stack, listenOn, webUrl);
   await createMailbox(stack.folder).empty();
   return launch(stack);
 }
