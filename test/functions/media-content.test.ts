@@ -94,6 +94,7 @@ test.each([
   ['half a JPEG', 'fileDamaged', async () => cutShort(await photos.receiptPhoto())],
   ['half a PNG', 'fileDamaged', async () => cutShort(await photos.receiptScreenshot())],
   ['half a HEIC', 'fileDamaged', async () => cutShort(await photos.heicPhoto())],
+  ['nearly all of a HEIC', 'fileDamaged', async () => (await photos.heicPhoto()).subarray(0, -1)],
   ['half a PDF', 'fileDamaged', async () => cutShort(await invoicePdf(4))],
   ['81 megapixels', 'tooManyPixels', photos.overlargePicture],
 ])('refuses %s as %s and keeps nothing', async (_kind, reason, make) => {

@@ -33,10 +33,10 @@ const STATUSES: Partial<Record<Reason, number>> = {
  * `PUT`, `GET` and `DELETE` on `/{orgId}/{requestId}/{attachmentId}`, with the ID token as bearer.
  * `PUT` takes the raw bytes and `?name=`; `GET` takes `?variant=thumbnail`.
  *
- * The memory covers decoding the largest HEIC while the other requests each hold a 10 MB file.
+ * The memory covers a run of the largest photos (1.5 GB) while nine more uploads wait their turn.
  */
 export const media = onRequest(
-  { cors: true, memory: '2GiB', concurrency: 16 },
+  { cors: true, memory: '2GiB', concurrency: 10 },
   async (request, response) => {
     response.set({ 'X-Content-Type-Options': 'nosniff', 'Cache-Control': 'private, no-store' });
     try {

@@ -1,4 +1,4 @@
-import type { Sharp } from 'sharp';
+import type { default as Decoder, Sharp } from 'sharp';
 
 import type { FileType } from '@/domain/files/attachment';
 import { MAX_PHOTO_PIXELS, type Size } from '@/domain/files/photo-size';
@@ -12,13 +12,20 @@ export interface Photo {
   size: Size;
 }
 
-// The decoders load on first use, so that they never slow another function's cold start.
+/** Decoders load on first use, so that they never slow another function's cold start. */
+export async function loadSharp(): Promise<typeof Decoder> {
+  const { default: sharp } = await import('sharp');
+  // No photo is opened twice, and the cache would hold on to hundreds of megabytes for each.
+  sharp.cache(false);
+  return sharp;
+}
+
 export function openPhoto(bytes: Buffer, mimeType: FileType): Promise<Photo> {
   return mimeType === 'image/heic' ? openHeic(bytes) : openJpegOrPng(bytes);
 }
 
 async function openJpegOrPng(bytes: Buffer): Promise<Photo> {
-  const { default: sharp } = await import('sharp');
+  const sharp = await loadSharp();
   // Some phones write JPEGs that are whole but draw a warning, which sharp fails on by default.
   const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const { autoOrient: size } = await orDamaged(image.metadata());
@@ -27,7 +34,8 @@ async function openJpegOrPng(bytes: Buffer): Promise<Photo> {
 }
 
 async function openHeic(bytes: Buffer): Promise<Photo> {
-  const { default: sharp } = await import('sharp');
+  if (isCutShort(bytes)) refuse('fileDamaged');
+  const sharp = await loadSharp();
   const { default: decode } = await import('heic-decode');
   const pictures = await orDamaged(decode.all({ buffer: bytes }));
   try {
@@ -39,6 +47,18 @@ async function openHeic(bytes: Buffer): Promise<Photo> {
   } finally {
     pictures.dispose();
   }
+}
+
+/** The HEIC decoder leaves missing tiles blank, so the pixel box's stated length is checked. */
+function isCutShort(heic: Buffer): boolean {
+  for (let start = 0; start + 16 <= heic.length;) {
+    const stated = heic.readUInt32BE(start);
+    const length = stated === 1 ? Number(heic.readBigUInt64BE(start + 8)) : stated;
+    if (heic.toString('latin1', start + 4, start + 8) === 'mdat')
+      return start + length > heic.length;
+    start += Math.max(length, 8);
+  }
+  return false;
 }
 
 function checkPixels({ width, height }: Size): void {
