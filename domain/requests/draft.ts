@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
-import { dayOrNull, type Instant } from '../days';
+import { type Day, dayOrNull, type Instant } from '../days';
 import { parseAmount, typedAmount } from '../money';
-import { reportProblems } from '../problems';
+import { openCategories, type Organization } from '../organization/organization';
+import { type Problem, reportProblems } from '../problems';
 import { type FieldContext, fieldProblems, fieldsSchema, type RequestFields } from './fields';
 import { REQUEST_TYPES, type StoredRequest } from './request';
 
@@ -52,6 +53,35 @@ export function requestFormSchema(
     reportProblems(issues, fieldProblems(fields, context, amount));
     return fields;
   });
+}
+
+// As in firestore.rules: far above a submission's limits, so that a long paste can be trimmed later.
+const DRAFT_LENGTHS = [
+  ['amount', 1000],
+  ['title', 1000],
+  ['description', 20_000],
+] as const;
+
+/** What keeps the server from storing even a draft of this. */
+export function draftProblems(form: RequestForm): Problem[] {
+  return DRAFT_LENGTHS.filter(([field, max]) => form[field].length > max).map(([field, max]) => ({
+    reason: 'textTooLong',
+    field,
+    values: { max },
+  }));
+}
+
+export function blankForm(organization: Organization, today: Day): RequestForm {
+  return {
+    type: 'reimbursement',
+    title: '',
+    category: openCategories(organization).find(({ id }) => id === 'other')?.id ?? '',
+    amount: '',
+    expenseDate: today,
+    neededBy: '',
+    description: '',
+    attachmentIds: [],
+  };
 }
 
 export function formOf(request: StoredRequest, locale: string): RequestForm {

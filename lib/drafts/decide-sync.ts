@@ -1,0 +1,49 @@
+import { fieldsSchema } from '@/domain/requests/fields';
+import type { StoredRequest } from '@/domain/requests/request';
+
+import { draftOf, isUnsynced, type LocalDraft, waitingFiles } from './local-draft';
+
+export type SyncStep =
+  /** The server needs no new fields. */
+  | 'keep'
+  | 'push'
+  | 'pull'
+  /** The server's version stands, and this device's becomes a draft of its own. */
+  | 'keepBoth'
+  /** Delete it from the server. */
+  | 'delete'
+  /** Forget this device's version. */
+  | 'drop';
+
+export function decideSync(local: LocalDraft, server: StoredRequest | null): SyncStep {
+  if (buildsOn(local, server)) {
+    if (local.deleted) return 'delete';
+    return local.edited && !local.sentBack ? 'push' : 'keep';
+  }
+  // A delete never takes work with it that the person has not seen.
+  if (local.deleted) return 'drop';
+  if (server ? addsTo(local, server) : isUnsynced(local)) return 'keepBoth';
+  return server?.status === 'draft' ? 'pull' : 'drop';
+}
+
+function buildsOn(local: LocalDraft, server: StoredRequest | null): boolean {
+  if ((server?.revision ?? 0) === local.baseRevision) return true;
+  return server?.status === 'draft' && local.pushes.includes(server.updatedAt);
+}
+
+function addsTo(local: LocalDraft, server: StoredRequest): boolean {
+  if (waitingFiles(local).some(({ id }) => !server.attachmentIds.includes(id))) return true;
+  return local.edited && contentOf(draftOf(local)) !== contentOf(server);
+}
+
+/** What a request says, tidied as a submission would tidy it. */
+function contentOf(request: StoredRequest): string {
+  const { type, title, category, amountMinor, expenseDate, neededBy, description, attachmentIds } =
+    request;
+  const stated = { type, title, category, expenseDate, neededBy, description, attachmentIds };
+  const unreadAmount = request.status === 'draft' && amountMinor === null && request.amountText;
+  return JSON.stringify([
+    fieldsSchema.parse({ ...stated, amountMinor: amountMinor ?? 0 }),
+    unreadAmount,
+  ]);
+}

@@ -1,0 +1,37 @@
+import type { Services } from '../services';
+import { setEntry, useDrafts } from '../stores/drafts';
+import { startEngine } from './engine';
+import type { LocalDraft, Owner } from './local-draft';
+import { draftPrefix, parseDraft, readDrafts } from './storage';
+import { watchOtherTabs, whileInUse } from './tabs';
+
+/** Shows and syncs one person's drafts in one organization, until `signal` aborts. */
+export async function openDrafts(
+  services: Services,
+  owner: Owner,
+  signal: AbortSignal,
+): Promise<void> {
+  const saved = await readDrafts(owner);
+  if (signal.aborted) return;
+  saved.forEach(showSaved);
+  useDrafts.setState({ owner });
+
+  const prefix = draftPrefix(owner);
+  const stopWatching = watchOtherTabs((key, text) => {
+    if (!key.startsWith(prefix)) return;
+    if (text) showSaved(parseDraft(text));
+    else setEntry('drafts', key.slice(prefix.length));
+  });
+  const stopSyncing = whileInUse(() => startEngine(services));
+
+  signal.addEventListener('abort', () => {
+    stopWatching();
+    stopSyncing();
+    useDrafts.setState(useDrafts.getInitialState());
+  });
+}
+
+function showSaved(draft: LocalDraft): void {
+  setEntry('written', draft.id, true);
+  setEntry('drafts', draft.id, draft);
+}

@@ -1,0 +1,76 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { paths } from '@/domain/paths';
+
+import { listenToDocument } from '../api/listen';
+import { docAt } from '../api/refs';
+import { problemsIn } from '../i18n/problem-text';
+import type { Services } from '../services';
+import { heldDraft, setEntry, useDrafts } from '../stores/drafts';
+import { decideSync } from './decide-sync';
+import { type LocalDraft, waitingFiles } from './local-draft';
+import { syncDraft } from './sync-draft';
+
+export const TYPING_PAUSE_MS = 800;
+const RETRY_MS = 20_000;
+
+export interface Worker {
+  /** Syncs once any sync already under way is over. */
+  run(): Promise<void>;
+  /** Syncs after a delay, if by then there is something to do and a connection. */
+  wake(delayMs: number): void;
+  stop(): void;
+}
+
+/** Looks after one draft, so that a slow upload in one never holds up another. */
+export function startWorker(services: Services, { id, orgId }: LocalDraft): Worker {
+  const life = new AbortController();
+  let lastInLine = Promise.resolve();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function run(): Promise<void> {
+    const outcome = lastInLine.then(() => syncDraft({ id, services, signal: life.signal }));
+    lastInLine = outcome.then(() => setEntry('syncProblems', id), noteFailure);
+    return outcome;
+  }
+
+  function noteFailure(error: unknown): void {
+    if (life.signal.aborted) return;
+    setEntry('syncProblems', id, problemsIn(error)[0]);
+    wake(RETRY_MS);
+  }
+
+  function wake(delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      if (onlineManager.isOnline() && needsSync(id)) void run();
+    }, delayMs);
+  }
+
+  const stopListening = listenToDocument(docAt(services.firestore, paths.requests(orgId), id), {
+    onError: noteFailure,
+    onData: (server) => {
+      const local = heldDraft(id);
+      const step = local ? decideSync(local, server) : 'keep';
+      if (step === 'push') wake(TYPING_PAUSE_MS);
+      else if (step !== 'keep') void run();
+    },
+  });
+
+  function stop(): void {
+    life.abort();
+    clearTimeout(timer);
+    stopListening();
+    setEntry('syncProblems', id);
+  }
+
+  return { run, wake, stop };
+}
+
+function needsSync(id: string): boolean {
+  const draft = heldDraft(id);
+  if (!draft) return false;
+  if (id in useDrafts.getState().syncProblems) return true;
+  const fileCount = waitingFiles(draft).length + draft.removedIds.length;
+  return draft.deleted || (draft.edited && !draft.sentBack) || fileCount > 0;
+}
