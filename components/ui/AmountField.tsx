@@ -3,7 +3,8 @@ import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatAmount, parseAmount } from '@/domain/money';
+import { parseAmount } from '@/domain/money';
+import { moneyText } from '@/lib/format';
 import { deviceLocale } from '@/lib/locale';
 
 import { TextField, type TextFieldProps } from './TextField';
@@ -22,7 +23,7 @@ export function AmountField<Values extends FieldValues, Output>({
     <TextField
       {...props}
       label={t('common.amountIn', { label, currency })}
-      hint={amount.ok ? formatAmount(amount.amountMinor, currency, deviceLocale) : hint}
+      hint={amount.ok ? moneyText(amount.amountMinor, currency) : hint}
       inputMode="decimal"
       autoComplete="off"
       inputStyle={styles.amount}

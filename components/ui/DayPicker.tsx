@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { usePalette } from '@/contexts/theme';
-import { dayAt, formatDay } from '@/domain/days';
-import { deviceLocale } from '@/lib/locale';
+import { dayAt } from '@/domain/days';
+import { dayText } from '@/lib/format';
 
 import { Button } from './Button';
 import type { DayRange } from './DayField';
@@ -53,7 +53,7 @@ export function DayPicker({
     <>
       <PickerButton
         label={label}
-        text={value ? formatDay(value, deviceLocale) : undefined}
+        text={value ? dayText(value) : undefined}
         icon={Calendar}
         invalid={invalid}
         onPress={open}

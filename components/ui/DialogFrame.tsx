@@ -16,6 +16,8 @@ export interface DialogProps {
   onClose(): void;
   /** Buttons, which stay in view while the content scrolls. */
   actions: ReactNode;
+  /** Keeps one height, for content that grows and shrinks, such as search results. */
+  tall?: boolean;
   children: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function DialogFrame({
   title,
   onClose,
   actions,
+  tall,
   children,
   above,
 }: DialogProps & { above?: ReactNode }): ReactElement {
@@ -34,7 +37,11 @@ export function DialogFrame({
       <KeyboardAvoidingView behavior="padding" style={styles.window}>
         <Scrim onPress={onClose} />
         <View
-          style={[styles.dialog, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
+          style={[
+            styles.dialog,
+            tall && styles.tall,
+            { marginTop: top + space.lg, marginBottom: bottom + space.lg },
+          ]}
         >
           <Text role="heading" aria-level={2} variant="headline" style={styles.title}>
             {title}
@@ -63,6 +70,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: shadow.floating,
   },
+  tall: { height: 600 },
   title: { padding: space.lg, paddingBottom: space.sm },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
   actions: { padding: space.lg },

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Divider, TouchableRipple } from 'react-native-paper';
 
 import { space } from '@/constants/layout';
@@ -11,7 +11,7 @@ import { usePalette } from '@/contexts/theme';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
-import { Text } from './Text';
+import { Titles } from './Titles';
 
 export interface RowContent {
   title: string;
@@ -42,14 +42,7 @@ export function ListRow({
   const content = (
     <Row gap="md" style={styles.row}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" soft>
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <Titles title={title} subtitle={subtitle} />
       {trailing}
       {onPress && <ChevronRight aria-hidden size={18} color={palette.soft} />}
     </Row>
@@ -79,6 +72,5 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   group: { gap: 0, padding: 0, overflow: 'hidden' },
   row: { minHeight: 56, paddingHorizontal: space.lg, paddingVertical: space.md },
-  words: { flex: 1 },
   button: { outlineOffset: -2 },
 });

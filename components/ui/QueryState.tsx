@@ -14,11 +14,12 @@ interface Props<T> {
   query: Live<T>;
   /** Shown when the data is `null`, in place of the general message. */
   missing?: ReactElement;
+  skeletonRows?: number;
   children(data: NonNullable<T>): ReactNode;
 }
 
 /** Shows a query's data, or why there is none: failed, offline, loading or missing. */
-export function QueryState<T>({ query, missing, children }: Props<T>): ReactElement {
+export function QueryState<T>({ query, missing, skeletonRows, children }: Props<T>): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
 
@@ -35,7 +36,7 @@ export function QueryState<T>({ query, missing, children }: Props<T>): ReactElem
   }
   if (query.data === undefined) {
     return online ? (
-      <Skeleton />
+      <Skeleton rows={skeletonRows} />
     ) : (
       <EmptyState icon={CloudOff} tone="grey" {...words('nothingSaved')} />
     );

@@ -28,7 +28,7 @@ interface Props {
 
 /**
  * Open for as long as it is mounted. It brings reanimated and the gesture handler with it, so
- * reach it through `React.lazy`.
+ * reach it through `deferred`.
  */
 export function Sheet({ title, subtitle, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();

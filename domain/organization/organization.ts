@@ -60,3 +60,18 @@ export function withCategory(organization: Organization, saved: Category): Categ
   if (openCategories({ categories }).length === 0) refuse('lastCategory');
   return categories;
 }
+
+export type CategoryEdit = 'added' | 'renamed' | 'coded' | 'uncoded' | 'archived' | 'restored';
+
+/** What saving a category does to it. `before` is null for a new one. */
+export function categoryEdits(before: Category | null, after: Category): CategoryEdit[] {
+  const edits: CategoryEdit[] = [];
+  if (after.name !== before?.name) edits.push(before ? 'renamed' : 'added');
+  if (after.ledgerCode !== (before?.ledgerCode ?? '')) {
+    edits.push(after.ledgerCode ? 'coded' : 'uncoded');
+  }
+  if (after.archived !== (before?.archived ?? false)) {
+    edits.push(after.archived ? 'archived' : 'restored');
+  }
+  return edits;
+}

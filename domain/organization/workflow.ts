@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { Instant } from '../days';
-import { idSchema, unique } from '../ids';
+import { idSchema, sameItems, unique } from '../ids';
 import { amountProblems, checkAmount } from '../money';
 import { because, refuseIfAny } from '../problems';
 import type { RequestType } from '../requests/request';
@@ -10,12 +10,12 @@ import { requiredLine } from '../text';
 export const MAX_STAGES = 5;
 export const MAX_STAGE_APPROVERS = 30;
 
-export const stageNameSchema = requiredLine(40);
+export const APPROVER_MODES = ['manager', 'members'] as const;
 
 export const stageRuleSchema = z
   .strictObject({
-    name: stageNameSchema,
-    approverMode: z.enum(['manager', 'members']),
+    name: requiredLine(40),
+    approverMode: z.enum(APPROVER_MODES),
     approverIds: z
       .array(idSchema)
       .overwrite(unique)
@@ -25,6 +25,7 @@ export const stageRuleSchema = z
       ),
     minAmountMinor: z.int().nullable(),
   })
+  .overwrite((rule) => (rule.approverMode === 'manager' ? { ...rule, approverIds: [] } : rule))
   .refine(({ approverMode, approverIds }) => approverMode === 'manager' || approverIds.length > 0, {
     ...because('approversMissing'),
     path: ['approverIds'],
@@ -55,6 +56,31 @@ export function appliesTo({ minAmountMinor }: StageRule, amountMinor: number): b
   return minAmountMinor === null || amountMinor >= minAmountMinor;
 }
 
+/** The amount below which every stage is skipped, or null if some stage always applies. */
+export function uncoveredBelow(rules: StageRule[]): number | null {
+  const lowest = Math.min(...rules.map(({ minAmountMinor }) => minAmountMinor ?? 0));
+  return lowest > 1 ? lowest : null;
+}
+
+export function rulesOf({ stages }: Workflow): StageRule[] {
+  return stages.map(({ index: _index, ...rule }) => rule);
+}
+
+export function sameRules(left: StageRule[], right: StageRule[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every((rule, index) => {
+      const other = right[index];
+      return (
+        rule.name === other?.name &&
+        rule.approverMode === other.approverMode &&
+        rule.minAmountMinor === other.minAmountMinor &&
+        sameItems(rule.approverIds, other.approverIds)
+      );
+    })
+  );
+}
+
 export function firstWorkflow(orgId: string, requestType: RequestType, now: Instant): Workflow {
   const stages: Stage[] = [
     { index: 0, name: 'Manager', approverMode: 'manager', approverIds: [], minAmountMinor: null },
@@ -79,10 +105,6 @@ export function nextWorkflow(
           ),
     ),
   );
-  const stages = rules.map((rule, index) => ({
-    ...rule,
-    index,
-    approverIds: rule.approverMode === 'members' ? rule.approverIds : [],
-  }));
+  const stages = rules.map((rule, index) => ({ ...rule, index }));
   return { ...current, stages, version: current.version + 1, updatedAt: now };
 }

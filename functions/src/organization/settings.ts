@@ -1,5 +1,5 @@
 import type { CommandInput } from '@/domain/commands';
-import { findCategory, withCategory } from '@/domain/organization/organization';
+import { categoryEdits, findCategory, withCategory } from '@/domain/organization/organization';
 import { paths } from '@/domain/paths';
 
 import type { Call } from '../caller';
@@ -11,7 +11,9 @@ export function renameOrganization(
   call: Call,
 ): Promise<void> {
   return administer(call, async ({ actor }, tx) => {
-    tx.update(doc(paths.organizations(), actor.orgId), { name });
+    const ref = doc(paths.organizations(), actor.orgId);
+    if ((await readExisting(ref, tx)).name === name) return [];
+    tx.update(ref, { name });
     return [{ kind: 'organizationRenamed', name }];
   });
 }
@@ -20,9 +22,9 @@ export function saveCategory(category: CommandInput<'saveCategory'>, call: Call)
   return administer(call, async ({ actor }, tx) => {
     const ref = doc(paths.organizations(), actor.orgId);
     const organization = await readExisting(ref, tx);
+    const before = findCategory(organization, category.id) ?? null;
+    if (categoryEdits(before, category).length === 0) return [];
     tx.update(ref, { categories: withCategory(organization, category) });
-    return [
-      { kind: 'categorySaved', category, before: findCategory(organization, category.id) ?? null },
-    ];
+    return [{ kind: 'categorySaved', category, before }];
   });
 }

@@ -1,0 +1,67 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { QueryState } from '@/components/ui/QueryState';
+import { SearchField } from '@/components/ui/SearchField';
+import type { Member } from '@/domain/organization/member';
+import { useMemberPage } from '@/lib/api/members';
+
+interface Props {
+  title: string;
+  /** Who is not on offer. */
+  exceptIds: string[];
+  onChoose(memberId: string): void;
+  onClose(): void;
+  /** Another button, beside Cancel. */
+  action?: ReactNode;
+}
+
+/** Finds one active member, in an organization of any size. */
+export function MemberPicker({ title, exceptIds, onChoose, onClose, action }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const page = useMemberPage('active', search);
+
+  function choices(members: Member[]): ReactElement {
+    const offered = members.filter(({ id, active }) => active && !exceptIds.includes(id));
+    if (offered.length === 0) return <Notice message={t('admin.picker.nobody')} />;
+    return (
+      <RowGroup>
+        {offered.map(({ id, displayName, email }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={displayName} />}
+            title={displayName}
+            subtitle={email}
+            onPress={() => onChoose(id)}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
+  return (
+    <Dialog
+      tall
+      title={title}
+      onClose={onClose}
+      actions={
+        <>
+          <Button variant="outline" label={t('common.cancel')} onPress={onClose} />
+          {action}
+        </>
+      }
+    >
+      <SearchField label={t('admin.members.search')} value={search} onChange={setSearch} />
+      <QueryState query={page}>{choices}</QueryState>
+      {page.hasMore && (
+        <Button variant="link" label={t('admin.picker.more')} onPress={page.loadMore} />
+      )}
+    </Dialog>
+  );
+}

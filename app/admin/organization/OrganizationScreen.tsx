@@ -1,0 +1,80 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Building from 'lucide-react-native/icons/building';
+import Coins from 'lucide-react-native/icons/coins';
+import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Fab } from '@/components/ui/Fab';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { type Category, openCategories } from '@/domain/organization/organization';
+import { useGoBack } from '@/lib/hooks/use-go-back';
+import { newId } from '@/lib/new-id';
+import { useOrganization } from '@/lib/stores/session';
+
+import { CategoryDialog } from './CategoryDialog';
+import { RenameDialog } from './RenameDialog';
+
+export function OrganizationScreen(): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const organization = useOrganization();
+  const [renaming, setRenaming] = useState(false);
+  const [editing, setEditing] = useState<Category | null>(null);
+  const archived = organization.categories.filter((category) => category.archived);
+
+  function add(): void {
+    setEditing({ id: newId(), name: '', ledgerCode: '', archived: false });
+  }
+
+  function categoryRow(category: Category): ReactElement {
+    const code = category.ledgerCode;
+    return (
+      <ListRow
+        key={category.id}
+        icon={category.archived ? Archive : Tag}
+        tone={category.archived ? 'grey' : 'gold'}
+        title={category.name}
+        subtitle={code && t('admin.category.coded', { code })}
+        onPress={() => setEditing(category)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('admin.organization.title')}
+      onBack={goBack}
+      fab={<Fab icon={Plus} label={t('admin.category.add')} onPress={add} />}
+    >
+      <RowGroup>
+        <ListRow
+          icon={Building}
+          tone="navy"
+          title={organization.name}
+          subtitle={t('admin.organization.rename')}
+          onPress={() => setRenaming(true)}
+        />
+        <ListRow
+          icon={Coins}
+          tone="navy"
+          title={organization.currency}
+          subtitle={t('admin.organization.currency')}
+        />
+      </RowGroup>
+      <Section title={t('admin.organization.categories')}>
+        <RowGroup>{openCategories(organization).map(categoryRow)}</RowGroup>
+      </Section>
+      {archived.length > 0 && (
+        <Section title={t('admin.category.archived')}>
+          <RowGroup>{archived.map(categoryRow)}</RowGroup>
+        </Section>
+      )}
+      {renaming && <RenameDialog onClose={() => setRenaming(false)} />}
+      {editing && <CategoryDialog category={editing} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}
