@@ -18,10 +18,10 @@ import { IconButton } from './ui/IconButton';
 import { ListRow, RowGroup } from './ui/ListRow';
 
 const STEPS = [
-  { name: 'invite', icon: UserPlus, screen: 'Invites' },
-  { name: 'managers', icon: Network, screen: 'Members' },
-  { name: 'finance', icon: Landmark, screen: 'Members' },
-  { name: 'workflows', icon: GitBranch, screen: 'Workflows' },
+  { name: 'invite', icon: UserPlus },
+  { name: 'managers', icon: Network },
+  { name: 'finance', icon: Landmark },
+  { name: 'workflows', icon: GitBranch },
 ] as const;
 
 /** What an admin has yet to set up. Nobody else sees it, and it goes once all is done. */
@@ -45,10 +45,15 @@ function Checklist({ orgId }: { orgId: string }): ReactElement | null {
   const count = STEPS.filter(({ name }) => done[name]).length;
   if (count === STEPS.length || Object.values(done).includes(undefined)) return null;
 
-  function open(screen: (typeof STEPS)[number]['screen']): void {
-    if (screen === 'Workflows') markNextSteps(orgId, 'workflowsSeen');
-    navigation.navigate(screen);
-  }
+  const open: Record<keyof typeof done, () => void> = {
+    invite: () => navigation.navigate('Invites'),
+    managers: () => navigation.navigate('Members', { show: 'noManager' }),
+    finance: () => navigation.navigate('Members'),
+    workflows: () => {
+      markNextSteps(orgId, 'workflowsSeen');
+      navigation.navigate('Workflows');
+    },
+  };
 
   return (
     <RowGroup>
@@ -63,14 +68,14 @@ function Checklist({ orgId }: { orgId: string }): ReactElement | null {
           />
         }
       />
-      {STEPS.map(({ name, icon, screen }) => (
+      {STEPS.map(({ name, icon }) => (
         <ListRow
           key={name}
           icon={done[name] ? Check : icon}
           tone={done[name] ? 'green' : 'gold'}
           title={t(`admin.nextSteps.${name}.title`)}
           subtitle={done[name] ? t('common.done') : t(`admin.nextSteps.${name}.why`)}
-          onPress={() => open(screen)}
+          onPress={open[name]}
         />
       ))}
     </RowGroup>
