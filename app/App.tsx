@@ -3,8 +3,8 @@ import '@/lib/i18n/setup';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary } from 'react-error-boundary';
 
+import { CrashBoundary } from '@/components/CrashBoundary';
 import { ServicesContext } from '@/contexts/services';
 import { ThemeProvider } from '@/contexts/theme';
 import { usePreferences } from '@/lib/api/preferences';
@@ -20,9 +20,9 @@ export function App({ services }: { services: Services }): ReactElement {
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ChosenTheme>
-            <ErrorBoundary fallback={null}>
+            <CrashBoundary>
               <Shell />
-            </ErrorBoundary>
+            </CrashBoundary>
           </ChosenTheme>
         </SafeAreaProvider>
       </QueryClientProvider>

@@ -8,6 +8,7 @@ import { fetchDeferred } from '@/components/deferred';
 import { Overlays } from '@/components/ui/Overlays';
 import { useServices } from '@/contexts/services';
 import { useNavigationTheme } from '@/contexts/theme';
+import { useDraftSync } from '@/lib/drafts/use-draft-sync';
 import { useSessionSync } from '@/lib/session/use-session-sync';
 import { phaseOf, useSession } from '@/lib/stores/session';
 
@@ -22,6 +23,7 @@ export function Shell(): ReactElement | null {
   const theme = useNavigationTheme();
   const phase = useSession(phaseOf);
   useSessionSync();
+  useDraftSync();
 
   useEffect(() => {
     if (phase === 'member') void fetchDeferred();

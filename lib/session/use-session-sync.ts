@@ -8,6 +8,7 @@ import { paths } from '@/domain/paths';
 
 import { listenToDocument } from '../api/listen';
 import { docAt } from '../api/refs';
+import { tagCrashReports } from '../crash-reports/crash-reports';
 import { phaseOf, useSession } from '../stores/session';
 import { forgetFetched, keepListsSaved } from './saved-lists';
 
@@ -65,6 +66,8 @@ export function useSessionSync(): void {
     if (shutOut) void forgetFetched(queryClient);
     else if (uid) return keepListsSaved(queryClient, uid);
   }, [queryClient, uid, shutOut]);
+
+  useEffect(() => tagCrashReports({ userId: uid ?? null, orgId: orgId ?? null }), [uid, orgId]);
 }
 
 /** Firebase would notice a password reset only when the token next expires, up to an hour on. */

@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { admin } from './admin';
 import { common } from './common';
+import { crash } from './crash';
 import { dashboard } from './dashboard';
 import { editor } from './editor';
 import { files } from './files';
@@ -13,6 +14,7 @@ export const en = {
   accounts,
   admin,
   common,
+  crash,
   dashboard,
   editor,
   files,
