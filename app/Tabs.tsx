@@ -6,6 +6,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { deferred } from '@/components/deferred';
+import { palettes } from '@/constants/palette';
 import { isReviewer, oversees } from '@/domain/organization/member';
 import { hapticTap } from '@/lib/haptics';
 
@@ -16,13 +17,19 @@ const ICONS = { Home: House, Inbox, Dashboard: ChartPie, Settings };
 
 export const Tabs = createBottomTabNavigator({
   screenListeners: { tabPress: hapticTap },
-  screenOptions: ({ route }) => {
+  screenOptions: ({ route, theme }) => {
     const name = route.name as keyof typeof ICONS;
     const Icon = ICONS[name];
     return {
       headerShown: false,
       title: t(`terms.tab.${name}`),
-      tabBarIcon: ({ color }) => <Icon color={color} size={22} />,
+      tabBarIcon: ({ color, focused }) => (
+        <Icon aria-hidden color={color} size={22} strokeWidth={focused ? 2.4 : 1.8} />
+      ),
+      tabBarInactiveTintColor: palettes[theme.dark ? 'dark' : 'light'].soft,
+      tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+      // Without a home bar beneath it, the standard height clips the labels.
+      tabBarStyle: { minHeight: 58 },
     };
   },
   screens: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
@@ -6,6 +6,9 @@ import { themedStyles } from '@/contexts/theme';
 
 import { Text } from './Text';
 import { Toggle } from './Toggle';
+
+/** How much of the pills before the chosen one stays in view. */
+const LEAD_IN = 120;
 
 export interface Option<T extends string = string> {
   value: T;
@@ -27,8 +30,17 @@ export function ChoicePills<T extends string>({
   onChange,
 }: Props<T>): ReactElement {
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Record<string, number>>({});
+  const chosenStart = starts[value] ?? 0;
+
+  useEffect(() => {
+    strip.current?.scrollTo({ x: Math.max(0, chosenStart - LEAD_IN) });
+  }, [chosenStart]);
+
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -45,6 +57,9 @@ export function ChoicePills<T extends string>({
             role="radio"
             checked={chosen}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setStarts((known) => ({ ...known, [option.value]: layout.x }))
+            }
             style={[styles.pill, chosen && styles.chosen]}
           >
             <Text variant="label" style={chosen && styles.chosenLabel}>

@@ -1,15 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { hapticTap } from '@/lib/haptics';
 
-interface Props {
+interface Props extends Pick<ViewProps, 'style' | 'onLayout'> {
   role: 'checkbox' | 'radio';
   checked: boolean;
   disabled?: boolean;
   onPress(): void;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 

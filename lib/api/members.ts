@@ -72,26 +72,31 @@ export function useMembersById(ids: string[]): Live<Member[]> {
   return ids.length > 0 ? live : { ...live, data: [] };
 }
 
-// Each of these is undefined until it is known.
+/** Some of the active members who hold a role. */
+export function useRoleHolders(role: Role, limit: number): Live<Member[]> {
+  return useSample(limit, [['roles', 'array-contains', role], ...CONDITIONS.active]);
+}
+
+// The next three are undefined until they are known.
 
 export function useAnyoneHolds(role: Role): boolean | undefined {
-  return useAtLeast(1, [['roles', 'array-contains', role], ...CONDITIONS.active]);
+  return atLeast(1, useRoleHolders(role, 1));
 }
 
 export function useAnyoneHasManager(): boolean | undefined {
-  return useAtLeast(1, [['managerId', '!=', null]]);
+  return atLeast(1, useSample(1, [['managerId', '!=', null]]));
 }
 
 export function useHasColleagues(): boolean | undefined {
-  return useAtLeast(2, CONDITIONS.active);
+  return atLeast(2, useSample(2, CONDITIONS.active));
 }
 
-function useAtLeast(limit: number, where: Conditions): boolean | undefined {
-  const { data } = useLiveList(
-    { path: paths.members(useMember().orgId), where, limit },
-    { saved: true },
-  );
-  return data && data.length === limit;
+function useSample(limit: number, where: Conditions): Live<Member[]> {
+  return useLiveList({ path: paths.members(useMember().orgId), where, limit }, { saved: true });
+}
+
+function atLeast(count: number, { data }: Live<Member[]>): boolean | undefined {
+  return data && data.length >= count;
 }
 
 /** Counts, on the server and when asked, the requests that wait on a member. */
