@@ -51,6 +51,7 @@ module.exports = {
   projects: [
     nodeProject('unit', [
       '<rootDir>/{app,components,constants,dev,domain,functions,lib}/**/*.test.ts',
+      '<rootDir>/test/model/*.test.ts',
     ]),
     nodeProject(
       'emulators',

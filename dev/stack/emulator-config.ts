@@ -22,6 +22,8 @@ export async function writeEmulatorConfig(
   };
   await writeFile(path.join(stack.folder, 'firebase.json'), JSON.stringify(config, null, 2));
   await writeFile(path.join(stack.folder, 'functions/.env.local'), `WEB_URL=${webUrl}\n`);
+  // The emulator would ask Google's Secret Manager for any secret that is not here.
+  await writeFile(path.join(stack.folder, 'functions/.secret.local'), 'RESET_CODE_KEY=demo-key\n');
 }
 
 /** Gives the Firebase CLI a home of its own, apart from other stacks and any real account. */

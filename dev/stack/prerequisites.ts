@@ -30,7 +30,7 @@ export function requireChromium(): string {
 }
 
 export async function isListening(port: number): Promise<boolean> {
-  const socket = net.connect(port, '127.0.0.1');
+  const socket = net.connect(port, 'localhost');
   try {
     await once(socket, 'connect');
     return true;

@@ -13,7 +13,7 @@ export function onExit(cleanUp: () => unknown): void {
   cleanUps.push(cleanUp);
 }
 
-async function exit(code: number): Promise<void> {
+export async function exit(code: number): Promise<void> {
   if (exiting) return;
   exiting = true;
   while (cleanUps.length > 0) await cleanUps.pop()?.();
