@@ -1,1 +1,143 @@
-export const requests = {} as const;
+export const requests = {
+  untitled: 'Untitled draft',
+  noApprover: 'No approver',
+  updated: 'updated just now',
+  lastUpdated: 'last updated {{ago}}',
+
+  home: {
+    title: 'My requests',
+    new: 'New',
+    owed: 'On its way to you',
+    inReview: 'In review',
+    received: 'Received so far',
+    filter: 'Status',
+    all: 'All',
+    empty: 'No requests yet – tap New to start.',
+    noMatch: 'No requests with this status',
+    showAll: 'Show all',
+  },
+
+  whereabouts: {
+    stage: '{{name}}, stage {{position}} of {{total}}',
+    yourTurn: 'Your turn',
+    awaitingPayout: 'Awaiting payout',
+    paidInFull: 'Paid in full',
+    paidInPart: '{{amount}} paid',
+  },
+
+  inbox: {
+    summary: '{{count, number}} to review · {{amount}}',
+    advance: 'Advance · needed by {{day}}',
+    empty: 'Nothing to review.',
+    emptyHint: 'Requests appear here as soon as they reach you.',
+  },
+
+  detail: {
+    title: 'Request',
+    notSubmitted: 'Not submitted yet',
+    summary: 'Summary',
+    progress: 'Approval progress',
+    stage: 'Stage {{position}} of {{total}} · {{name}}',
+    stoppedAt: 'Ended at stage {{position}} of {{total}}',
+    changes_requested: '{{actorName}} asked for changes: “{{comment}}”',
+    rejected: '{{actorName}} rejected this: “{{comment}}”',
+    howToWithdraw:
+      'No longer needed? Only a pending request can be withdrawn, so resubmit it unchanged and then withdraw it.',
+    abandoned: '{{name}} is no longer active and can’t resubmit this. An admin can reject it.',
+    missing: {
+      title: 'This request isn’t available',
+      message: 'The link may be wrong, or the request may not be yours to see.',
+    },
+  },
+
+  field: {
+    submitter: 'Submitted by',
+    title: 'Title',
+    amountMinor: 'Amount',
+    category: 'Category',
+    expenseDate: 'Expense date',
+    neededBy: 'Needed by',
+    description: 'Description',
+    createdAt: 'Created',
+  },
+
+  timeline: {
+    title: 'Timeline',
+    action: {
+      created: 'Created',
+      submitted: 'Submitted',
+      approved: 'Approved · {{stageName}}',
+      rejected: 'Rejected · {{stageName}}',
+      changes_requested: 'Changes requested · {{stageName}}',
+      resubmitted: 'Resubmitted',
+      withdrawn: 'Withdrawn',
+      paid: 'Paid',
+      rerouted: 'Rerouted · {{stageName}}',
+    },
+    automatic: 'Automatic',
+    movedTo: 'Moved to {{names}}',
+    changed: '{{label}}: {{before}} → {{after}}',
+    blank: '(empty)',
+    added: 'Added {{fileName}}',
+    removed: 'Removed {{fileName}}',
+    unchanged: 'Nothing was changed',
+    droppedFiles: 'Attached then, and removed later:',
+    changes: 'Changes',
+    waitingFor: 'Waiting for {{names}}',
+    waitingForYou: 'Waiting for you',
+    waitingForFinance: 'Waiting for finance',
+    waitingForReview: 'Waiting for review',
+    or: ' or ',
+    others_one: '{{count}} other',
+    others_other: '{{count}} others',
+    later: 'Still to come',
+  },
+
+  actions: { edit: 'Edit', delete: 'Delete', resubmit: 'Edit and resubmit' },
+
+  withdraw: {
+    action: 'Withdraw',
+    title: 'Withdraw this request?',
+    message: 'Its review stops for good. It stays in your list and can’t be resubmitted.',
+    done: '{{reference}} was withdrawn',
+  },
+
+  review: {
+    comment: 'Comment',
+    addNote: 'Add a note to your approval',
+    approve: {
+      action: 'Approve',
+      title: 'Approve with a note',
+      message: '{{submitterName}} and later reviewers will see it on the timeline.',
+      done: 'You approved {{reference}}',
+    },
+    reject: {
+      action: 'Reject',
+      title: 'Reject this request?',
+      message: 'A rejection is final. Tell {{submitterName}} why.',
+      done: 'You rejected {{reference}}',
+    },
+    requestChanges: {
+      action: 'Request changes',
+      title: 'What should change?',
+      message: '{{submitterName}} can edit the request, and it then comes back to this stage.',
+      done: '{{reference}} went back to {{submitterName}}',
+    },
+  },
+
+  payout: {
+    title: 'Payout',
+    record: 'Record payout',
+    amount: 'Paid amount',
+    date: 'Date',
+    method: 'Method',
+    reference: 'Reference',
+    referenceHint: 'Optional, such as the bank’s transfer number',
+    recordedBy: 'Recorded by',
+    confirm: 'Mark as paid',
+    open: 'View request',
+    done: '{{reference}} is marked as paid',
+    own: 'This is your own request. You can pay it only while nobody else in finance is active, and it will be marked as self-paid.',
+    selfPaid: 'Self-paid: the submitter recorded this, as nobody else in finance was active.',
+  },
+} as const;
