@@ -1,7 +1,104 @@
+import {
+  type NavigationProp,
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { NextSteps } from '@/components/NextSteps';
+import { dotted, freshnessText } from '@/components/requests/wording';
+import { ChoicePills, type Option } from '@/components/ui/ChoicePills';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Fab } from '@/components/ui/Fab';
+import { LiveList } from '@/components/ui/LiveList';
 import { Screen } from '@/components/ui/Screen';
+import { type Status, STATUSES, type StoredRequest } from '@/domain/requests/request';
+import { useMyRequests } from '@/lib/api/request-lists';
+import { useWithLocalDrafts } from '@/lib/drafts/use-drafts';
+import { useNow } from '@/lib/hooks/use-now';
+import { newId } from '@/lib/new-id';
+import { useOrganization } from '@/lib/stores/session';
 
-export function HomeScreen(): ReactElement {
-  return <Screen title="Home">{null}</Screen>;
+import { MyRequestCard } from './MyRequestCard';
+import { OwedHero } from './OwedHero';
+
+/** From the link, so it may be anything. */
+type Params = { status?: string } | undefined;
+
+type Filter = Status | 'all';
+
+export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { setParams } = useNavigation<NavigationProp<{ Home: Params }>>();
+  const organization = useOrganization();
+  const now = useNow();
+  const status = STATUSES.find((known) => known === route.params?.status);
+  const requests = useWithLocalDrafts(useMyRequests(status), status);
+
+  const filters: Option<Filter>[] = [
+    { value: 'all', label: t('requests.home.all') },
+    ...STATUSES.map((value) => ({ value, label: t(`terms.status.${value}`) })),
+  ];
+
+  function filterBy(filter: Filter): void {
+    setParams({ status: filter === 'all' ? undefined : filter });
+  }
+
+  function open(request: StoredRequest): void {
+    navigate(request.status === 'draft' ? 'Editor' : 'Request', { requestId: request.id });
+  }
+
+  return (
+    <Screen
+      title={t('requests.home.title')}
+      subtitle={dotted(organization.name, freshnessText(requests, now))}
+      icon={Wallet}
+      scroll={false}
+      fab={
+        <Fab
+          icon={Plus}
+          label={t('requests.home.new')}
+          onPress={() => navigate('Editor', { requestId: newId() })}
+        />
+      }
+    >
+      <LiveList
+        query={requests}
+        keyOf={({ id }) => id}
+        renderItem={(request) => (
+          <MyRequestCard request={request} now={now} onPress={() => open(request)} />
+        )}
+        header={
+          <>
+            <OwedHero />
+            <NextSteps />
+            <ChoicePills
+              label={t('requests.home.filter')}
+              options={filters}
+              value={status ?? 'all'}
+              onChange={filterBy}
+            />
+          </>
+        }
+        empty={
+          status ? (
+            <EmptyState
+              icon={ListFilter}
+              tone="grey"
+              title={t('requests.home.noMatch')}
+              action={{ label: t('requests.home.showAll'), onPress: () => filterBy('all') }}
+            />
+          ) : (
+            <EmptyState icon={ReceiptText} title={t('requests.home.empty')} />
+          )
+        }
+      />
+    </Screen>
+  );
 }

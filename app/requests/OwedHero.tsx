@@ -1,0 +1,84 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { NO_FIGURE } from '@/components/requests/wording';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { radius, space } from '@/constants/layout';
+import { hero } from '@/constants/palette';
+import type { SubmittedStatus } from '@/domain/requests/request';
+import { memberBucket, tallyOf } from '@/domain/totals';
+import { useTotals } from '@/lib/api/totals';
+import { moneyText } from '@/lib/format';
+import { useMember, useOrganization } from '@/lib/stores/session';
+
+/** What the organization owes this member, what it is still reviewing, and what it has paid. */
+export function OwedHero(): ReactElement {
+  const { t } = useTranslation();
+  const { currency } = useOrganization();
+  const { data: tallies } = useTotals(memberBucket(useMember().id));
+
+  function total(...statuses: SubmittedStatus[]): string {
+    if (!tallies) return NO_FIGURE;
+    const sum = statuses.reduce((soFar, status) => soFar + tallyOf(tallies, status).sum, 0);
+    return moneyText(sum, currency);
+  }
+
+  return (
+    <LinearGradient colors={hero.gradient} start={[0, 0]} end={[1, 1]} style={styles.hero}>
+      <View style={styles.glow} />
+      <View accessible>
+        <Text variant="caption" style={styles.label}>
+          {t('requests.home.owed')}
+        </Text>
+        <Text variant="display" style={styles.figure}>
+          {total('approved')}
+        </Text>
+      </View>
+      <Row wrap gap="md">
+        <Figure label={t('requests.home.inReview')} value={total('pending', 'changes_requested')} />
+        <Figure label={t('requests.home.received')} value={total('paid')} />
+      </Row>
+    </LinearGradient>
+  );
+}
+
+function Figure({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View accessible style={styles.half}>
+      <Text variant="strong" style={styles.figure}>
+        {value}
+      </Text>
+      <Text variant="caption" style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const GLOW_SIZE = 150;
+
+const styles = StyleSheet.create({
+  hero: {
+    gap: space.md,
+    padding: space.lg + space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: hero.glow,
+    overflow: 'hidden',
+  },
+  glow: {
+    position: 'absolute',
+    top: -GLOW_SIZE / 3,
+    right: -GLOW_SIZE / 4,
+    width: GLOW_SIZE,
+    height: GLOW_SIZE,
+    borderRadius: radius.pill,
+    backgroundColor: hero.glow,
+  },
+  half: { flexGrow: 1, minWidth: '45%' },
+  figure: { color: hero.text },
+  label: { color: hero.soft },
+});
