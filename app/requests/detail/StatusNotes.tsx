@@ -1,0 +1,44 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import type { Member } from '@/domain/organization/member';
+import type { LogEvent } from '@/domain/requests/log';
+import { mayEdit, mayReview } from '@/domain/requests/permissions';
+import type { SubmittedRequest } from '@/domain/requests/request';
+import { useMember } from '@/lib/stores/session';
+
+interface Props {
+  request: SubmittedRequest;
+  events: LogEvent[];
+  submitter: Member | null;
+}
+
+/** Why a request has halted, and what can still be done about it. */
+export function StatusNotes({ request, events, submitter }: Props): ReactElement {
+  const { t } = useTranslation();
+  const member = useMember();
+  const { status, submitterName: name } = request;
+  const { actorName, comment } = events.findLast(({ action }) => action === status) ?? {};
+  const submitterGone = submitter?.active === false;
+
+  return (
+    <>
+      {(status === 'changes_requested' || status === 'rejected') && actorName && comment ? (
+        <Notice
+          tone="orange"
+          icon={MessageSquareText}
+          message={t(`requests.detail.${status}`, { actorName, comment })}
+        />
+      ) : null}
+      {mayEdit(member, request) && <Notice message={t('requests.detail.howToWithdraw')} />}
+      {submitterGone && status === 'changes_requested' && (
+        <Notice message={t('requests.detail.abandoned', { name })} />
+      )}
+      {submitterGone && mayReview(member, request) && (
+        <Notice message={t('problems.submitterGone')} />
+      )}
+    </>
+  );
+}
