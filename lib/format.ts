@@ -17,6 +17,10 @@ export function moneyText(amountMinor: number, currency: string): string {
   return formatAmount(amountMinor, currency, deviceLocale);
 }
 
+export function numberText(value: number): string {
+  return value.toLocaleString(deviceLocale, { maximumFractionDigits: 1 });
+}
+
 export function dayText(day: Day): string {
   return formatDay(day, deviceLocale);
 }

@@ -4,7 +4,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { moneyText } from '../format';
+import { moneyText, numberText } from '../format';
 import { en } from './en/all';
 
 declare module 'i18next' {
@@ -20,6 +20,7 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+i18next.services.formatter?.add('number', numberText);
 i18next.services.formatter?.add(
   'money',
   (amountMinor: number, _language, { currency }: { currency: string }) =>
