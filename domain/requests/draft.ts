@@ -37,6 +37,8 @@ const formShape = z.object({
 /** The editor's values, exactly as typed. */
 export type RequestForm = z.infer<typeof formShape>;
 
+export const FORM_FIELDS = formShape.keyof().options;
+
 /** Reads the editor's values into fields, refusing them for the reasons that the server would. */
 export function requestFormSchema(
   context: FieldContext,

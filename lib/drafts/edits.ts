@@ -43,9 +43,11 @@ export function startFrom(request: StoredRequest): Start {
   };
 }
 
+/** The draft as it is now, even if it has moved to its spare id since. */
 export function latestOf(start: Start): LocalDraft {
   return (
-    heldDraft(start.id) ?? {
+    heldDraft(start.id) ??
+    heldDraft(start.spareId ?? start.id) ?? {
       locale: deviceLocale,
       files: [],
       removedIds: [],

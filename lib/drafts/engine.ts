@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { Refusal, refuse } from '@/domain/problems';
 
 import type { Services } from '../services';
-import { type DraftsState, useDrafts } from '../stores/drafts';
+import { type DraftsState, setEntry, useDrafts } from '../stores/drafts';
 import { startWorker, TYPING_PAUSE_MS, type Worker } from './worker';
 
 type Drafts = DraftsState['drafts'];
@@ -42,6 +42,11 @@ export function startEngine(services: Services): () => void {
     for (const unsubscribe of subscriptions) unsubscribe();
     follow({}, {});
   };
+}
+
+export function retryUpload(id: string, fileId: string): void {
+  setEntry('uploads', fileId);
+  workers.get(id)?.wake(0);
 }
 
 /** Waits for a draft and its files to sync. It fails the moment that the device is offline. */

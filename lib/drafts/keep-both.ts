@@ -24,12 +24,11 @@ export async function keepBoth(sync: Sync, server: StoredRequest | null): Promis
   );
   for (const { id } of files) setEntry('uploads', id);
 
-  const movedBecause = causeOf(server);
   const moved = await storeDraft({
     ...local,
     id: local.spareId,
     spareId: newId(),
-    movedBecause,
+    movedBecause: causeOf(server),
     form: { ...local.form, attachmentIds: files.map(({ id }) => id) },
     files,
     removedIds: [],
@@ -39,7 +38,7 @@ export async function keepBoth(sync: Sync, server: StoredRequest | null): Promis
     sentBack: false,
   });
   if (moved) await eraseDraft(local);
-  toast(t(`editor.moved.${movedBecause}`), 'orange');
+  toast(t('editor.moved.notice'), 'orange');
 }
 
 async function storedFiles(sync: Sync): Promise<DraftFile[]> {

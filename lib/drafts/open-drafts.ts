@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type { Services } from '../services';
 import { setEntry, useDrafts } from '../stores/drafts';
 import { startEngine } from './engine';
@@ -29,6 +31,8 @@ export async function openDrafts(
     stopSyncing();
     useDrafts.setState(useDrafts.getInitialState());
   });
+
+  if (Platform.OS === 'android') await (await import('./recover-photos')).recoverPhotos(owner.uid);
 }
 
 function showSaved(draft: LocalDraft): void {

@@ -13,6 +13,7 @@ export const editor = {
   details: 'Details',
   amount: 'Amount',
   title: 'Title',
+  titleHint: { reimbursement: 'What did you pay for?', advance: 'What is it for?' },
   category: 'Category',
   expenseDate: 'Expense date',
   neededBy: 'Needed by',
@@ -23,11 +24,12 @@ export const editor = {
   submit: 'Submit',
   resubmit: 'Resubmit',
   submitted: 'Sent for approval',
+  notSubmitted: 'Your request wasn’t submitted. Open it to try again.',
   waitingForFiles_one: 'Submitting as soon as 1 file has uploaded',
   waitingForFiles_other: 'Submitting as soon as {{count}} files have uploaded',
   files: {
-    reimbursement: 'Receipts · {{count}} of {{max}}',
-    advance: 'Documents · {{count}} of {{max}}',
+    reimbursement: 'Receipts · {{number}} of {{max}}',
+    advance: 'Documents · {{number}} of {{max}}',
     add: { reimbursement: 'Add receipt', advance: 'Add document' },
     kinds: 'A photo or PDF, up to 10 MB',
     camera: 'Take a photo',
@@ -37,15 +39,19 @@ export const editor = {
     photoName: 'Photo {{day}}.jpg',
     remove: 'Remove {{name}}',
     uploading: 'Uploading {{name}}',
-    waiting: 'Not uploaded yet',
+    thisDevice: 'To upload',
     anotherDevice: 'On another device',
-    failed: 'Upload failed',
     refused: 'Not accepted',
     retry: 'Retry',
     retryNamed: 'Retry uploading {{name}}',
     problem: '{{name}}: {{cause}}',
     notKept: 'This device couldn’t store the file. Free up some space and try again.',
     recovered: 'The app was closed while you added a photo. The photo is safe in your draft.',
+  },
+  removeFile: {
+    title: 'Remove this file?',
+    message: '{{name}} will be taken off this request.',
+    action: 'Remove',
   },
   camera: {
     denied:
@@ -62,6 +68,7 @@ export const editor = {
     overtaken: 'A draft that you deleted had changed on another device, so it was kept.',
   },
   moved: {
+    notice: 'A request changed on another device. Your version is kept as a separate draft.',
     edited: 'This draft was also edited on another device. Both versions are kept.',
     submitted:
       'This request was submitted from another device. Your changes are kept as a separate draft.',
@@ -69,11 +76,11 @@ export const editor = {
   },
   sentBack: {
     comment: '{{name}} asked for changes: “{{comment}}”',
-    typeFixed: '{{type}} · the type can’t be changed',
     howToWithdraw:
       'Your edits stay on this device until you resubmit. To withdraw this request, resubmit it as it is, then withdraw it.',
     discard: 'Discard changes',
-    extra: 'Keep {{maxMinor, money}} here, and claim the other {{extraMinor, money}} separately.',
+    discardMessage: 'The request goes back to how it was last submitted.',
+    extra: 'Keep {{kept}} here, and claim the other {{extra}} separately.',
     claimExtra: 'New request for the extra',
   },
 } as const;

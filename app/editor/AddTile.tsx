@@ -1,0 +1,106 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Keyboard } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TILE_SIZE } from '@/components/files/FileTile';
+import { Text } from '@/components/ui/Text';
+import { column, radius, space } from '@/constants/layout';
+import { themedStyles, usePalette } from '@/contexts/theme';
+import { type Source, SOURCES } from '@/lib/drafts/pick-files';
+
+interface Props {
+  label: string;
+  /** With no files beside it, it fills the row and says what it takes. */
+  alone: boolean;
+  busy: boolean;
+  onChoose(source: Source): void;
+}
+
+/** Asks where the next files should come from. */
+export function AddTile({ label, alone, busy, onChoose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const { showActionSheetWithOptions } = useActionSheet();
+  const { ink } = palette.tones.gold;
+
+  function ask(): void {
+    Keyboard.dismiss();
+    showActionSheetWithOptions(
+      {
+        options: [...SOURCES.map((source) => t(`editor.files.${source}`)), t('common.cancel')],
+        cancelButtonIndex: SOURCES.length,
+        icons: [Camera, Images, FileText, X].map((Icon, index) => (
+          <Icon key={index} aria-hidden size={22} color={palette.soft} />
+        )),
+        userInterfaceStyle: palette.scheme,
+        textStyle: { color: palette.text },
+        containerStyle: { ...styles.sheet, paddingBottom: bottom + space.sm },
+        autoFocus: true,
+      },
+      (index = SOURCES.length) => {
+        const source = SOURCES[index];
+        if (source) onChoose(source);
+      },
+    );
+  }
+
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-busy={busy}
+      disabled={busy}
+      onPress={ask}
+      style={[styles.tile, alone && styles.alone]}
+    >
+      <>
+        {busy ? (
+          <ActivityIndicator aria-hidden size={24} color={ink} />
+        ) : (
+          <Camera aria-hidden size={24} color={ink} />
+        )}
+        <Text variant={alone ? 'strong' : 'label'} tone="gold" style={styles.words}>
+          {label}
+        </Text>
+        {alone && (
+          <Text variant="caption" soft style={styles.words}>
+            {t('editor.files.kinds')}
+          </Text>
+        )}
+      </>
+    </TouchableRipple>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tile: {
+    width: TILE_SIZE,
+    minHeight: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.outline,
+  },
+  alone: { width: '100%' },
+  words: { textAlign: 'center' },
+  sheet: {
+    ...column,
+    padding: space.sm,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.card,
+  },
+}));

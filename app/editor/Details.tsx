@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AmountField } from '@/components/ui/AmountField';
+import { Card } from '@/components/ui/Card';
+import { DayField } from '@/components/ui/DayField';
+import { FieldRow } from '@/components/ui/FieldRow';
+import { Section } from '@/components/ui/Section';
+import { SelectField } from '@/components/ui/SelectField';
+import { TextField } from '@/components/ui/TextField';
+import type { Day } from '@/domain/days';
+import type { SubmittedRequest } from '@/domain/requests/request';
+import type { Start } from '@/lib/drafts/edits';
+import { useOrganization } from '@/lib/stores/session';
+
+import { ExtraOffer } from './ExtraOffer';
+import type { DraftForm } from './use-draft-form';
+
+interface Props {
+  start: Start;
+  form: DraftForm;
+  today: Day;
+  sentBack?: SubmittedRequest;
+}
+
+export function Details({ start, form, today, sentBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { control } = form;
+  const { type, category } = start.form;
+  const categories = useOrganization()
+    .categories.filter(
+      ({ id, archived }) => !archived || [category, sentBack?.category].includes(id),
+    )
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const day = type === 'advance' ? 'neededBy' : 'expenseDate';
+
+  return (
+    <Section title={sentBack ? t(`terms.type.${type}`) : t('editor.details')}>
+      <Card>
+        <AmountField
+          control={control}
+          name="amount"
+          label={t('editor.amount')}
+          currency={start.currency}
+          onSubmitEditing={() => form.setFocus('title')}
+        />
+        {sentBack && <ExtraOffer start={start} form={form} request={sentBack} />}
+        <TextField
+          control={control}
+          name="title"
+          label={t('editor.title')}
+          placeholder={t(`editor.titleHint.${type}`)}
+        />
+        <FieldRow>
+          <SelectField
+            control={control}
+            name="category"
+            label={t('editor.category')}
+            options={categories}
+          />
+          <DayField
+            key={day}
+            control={control}
+            name={day}
+            label={t(`editor.${day}`)}
+            {...(type === 'advance' ? { min: today } : { max: today })}
+          />
+        </FieldRow>
+        <TextField
+          multiline
+          control={control}
+          name="description"
+          label={t('editor.description')}
+          placeholder={t('editor.optional')}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { parseOrRefuse } from '@/domain/problems';
+import { seenOf } from '@/domain/requests/permissions';
+import type { SubmittedRequest } from '@/domain/requests/request';
+import { useCommand } from '@/lib/api/commands';
+import { whenAttached } from '@/lib/drafts/attach-files';
+import { latestOf, type Start } from '@/lib/drafts/edits';
+import { syncNow } from '@/lib/drafts/engine';
+import { forgetDraft } from '@/lib/drafts/forget-drafts';
+import { submitForm } from '@/lib/hooks/use-checked-form';
+import { useOnline } from '@/lib/hooks/use-online';
+import { problemText } from '@/lib/i18n/problem-text';
+import { heldDraft } from '@/lib/stores/drafts';
+import { toast } from '@/lib/stores/toast';
+
+import type { DraftForm, DraftSchema } from './use-draft-form';
+import { useShowRequest } from './use-show-request';
+
+interface Options {
+  start: Start;
+  form: DraftForm;
+  schema: DraftSchema;
+  sentBack?: SubmittedRequest;
+}
+
+interface Submit {
+  submit(): Promise<void>;
+  busy: boolean;
+}
+
+export function useSubmit({ start, form, schema, sentBack }: Options): Submit {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const showRequest = useShowRequest(start.id);
+  const first = useCommand('submit');
+  const again = useCommand('resubmit');
+  const [busy, setBusy] = useState(false);
+
+  useEffect(() => {
+    if (online) form.clearErrors('root');
+  }, [form, online]);
+
+  async function send(): Promise<void> {
+    await syncNow(start.id);
+    // Read again, because the person may have typed on while the files went up.
+    const draft = latestOf(start);
+    if (draft.id !== start.id) return;
+    const fields = parseOrRefuse(schema, draft.form);
+
+    if (sentBack) await again.run({ ...seenOf(sentBack), fields });
+    else await first.run({ requestId: start.id, fields });
+    toast(t('editor.submitted'));
+    showRequest();
+    // Anything added even later is left for the next sync, which keeps it as a draft.
+    if (latestOf(draft).form === draft.form) void forgetDraft(draft);
+  }
+
+  /** The person may have left the editor while the files went up. */
+  function tellIfGone(error: unknown): never {
+    if (!navigation.isFocused() && heldDraft(start.id)) toast(t('editor.notSubmitted'), 'red');
+    throw error;
+  }
+
+  async function submit(): Promise<void> {
+    Keyboard.dismiss();
+    setBusy(true);
+    await whenAttached();
+    await submitForm(form, () => send().catch(tellIfGone));
+    setBusy(false);
+
+    if (!online) form.setError('root', { message: problemText({ reason: 'offline' }) });
+  }
+
+  return { submit, busy };
+}
