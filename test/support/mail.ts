@@ -1,6 +1,6 @@
 import { createMailbox, type Mail } from '@/dev/mailbox';
 import { testStack } from '@/dev/stack/local-stacks';
-import { eventually } from './eventually';
+import { waitUntil } from './wait-until';
 
 /** The mail sent to an address so far, oldest first. */
 export async function mailTo(address: string): Promise<Mail[]> {
@@ -9,7 +9,7 @@ export async function mailTo(address: string): Promise<Mail[]> {
 
 /** The newest mail to an address whose subject matches, once there is one. */
 export function waitForMail(address: string, subject = /./): Promise<Mail> {
-  return eventually(async () => {
+  return waitUntil(async () => {
     const mail = (await mailTo(address)).findLast((sent) => subject.test(sent.subject));
     if (!mail) throw new Error(`No mail to ${address} with a subject matching ${subject}`);
     return mail;

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
-/** Waits for work that a trigger does later: repeats `check` until it stops throwing. */
-export async function eventually<Result>(
+/** Polls `check` until it stops throwing. Rethrows its last error after `timeoutMs`. */
+export async function waitUntil<Result>(
   check: () => Result | Promise<Result>,
   timeoutMs = 30_000,
 ): Promise<Result> {
