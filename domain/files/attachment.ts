@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { idSchema } from '../ids';
+import type { ReceiptReading } from '../receipts/reading';
 
 export const MAX_ATTACHMENTS = 10;
 export const MAX_FILE_BYTES = 10 * 1024 ** 2;
@@ -28,6 +29,8 @@ export interface Attachment {
   uploadState: UploadState;
   /** Set by the submit that includes the file. From then on it can never change or go. */
   sealed: boolean;
+  /** Written once, by the `readReceipt` function. It may arrive after the file is sealed. */
+  reading?: ReceiptReading;
 }
 
 export interface FileAddress {

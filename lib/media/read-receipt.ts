@@ -1,0 +1,21 @@
+import type { ReadReceiptInput, ReceiptReading } from '@/domain/receipts/reading';
+
+import { callFunction } from '../api/commands';
+import { deviceLocale, utcOffsetMinutes } from '../locale';
+import type { Services } from '../services';
+
+/**
+ * Has the server read the uploaded file at `storagePath` and store the result on its attachment.
+ * Idempotent: a repeated call returns the stored reading. Rejects with a `Refusal`.
+ */
+export function requestReceiptReading(
+  services: Services,
+  storagePath: string,
+): Promise<ReceiptReading> {
+  const input: ReadReceiptInput = {
+    storagePath,
+    locale: deviceLocale,
+    utcOffsetMinutes: utcOffsetMinutes(),
+  };
+  return callFunction(services, 'readReceipt', input);
+}
