@@ -1,4 +1,4 @@
-/** Plain text only, so that nothing a user typed can become markup. */
+/** Plain text only, so that user input is never interpreted as markup. */
 export interface Mail {
   to: string;
   subject: string;
@@ -7,7 +7,9 @@ export interface Mail {
 
 export interface MailSender {
   send(mail: Mail): Promise<void>;
+  /** Connects and authenticates without sending, so it has the latency and errors of `send`. */
+  verifyConnection?(): Promise<void>;
 }
 
-/** Thrown by a sender when the recipient was refused for good, so that trying again is pointless. */
-export class UndeliverableMail extends Error {}
+/** A permanent delivery failure, such as a rejected recipient. The mail must not be retried. */
+export class PermanentMailError extends Error {}

@@ -1,6 +1,8 @@
 import type { ConnectionOptions } from 'node:tls';
 
-import { type MailSender, UndeliverableMail } from './mail-sender';
+import type { Transporter } from 'nodemailer';
+
+import { type MailSender, PermanentMailError } from './mail-sender';
 
 export interface SmtpSettings {
   host: string;
@@ -8,37 +10,51 @@ export interface SmtpSettings {
   user: string;
   password: string;
   from: string;
-  /** How long the server may stay silent at any step. */
+  /** Applies separately to DNS lookup, connection, greeting and socket inactivity. */
   timeoutMs: number;
   tls?: Pick<ConnectionOptions, 'ca'>;
 }
 
 const IMPLICIT_TLS_PORT = 465;
 
-/** `settings` is a function because parameters and secrets have values only while one runs. */
-export function createSmtpSender(settings: () => SmtpSettings): MailSender {
+/** Takes `getSettings` because parameters and secrets have values only during an invocation. */
+export function createSmtpSender(getSettings: () => SmtpSettings): Required<MailSender> {
   return {
     async send({ to, subject, text }) {
-      // Loaded here, so that the functions that send no mail start sooner.
-      const { createTransport } = await import('nodemailer');
-      const { user, password, from, timeoutMs, ...server } = settings();
-      const transport = createTransport({
-        ...server,
-        secure: server.port === IMPLICIT_TLS_PORT,
-        requireTLS: true,
-        auth: { user, pass: password },
-        dnsTimeout: timeoutMs,
-        connectionTimeout: timeoutMs,
-        greetingTimeout: timeoutMs,
-        socketTimeout: timeoutMs,
-      });
+      const settings = getSettings();
       const headers = { 'Auto-Submitted': 'auto-generated' };
-      await transport.sendMail({ from, to, subject, text, headers }).catch(explain);
+      const transport = await createSmtpTransport(settings);
+      await transport
+        .sendMail({ from: settings.from, to, subject, text, headers })
+        .catch(rethrowSmtpError);
+    },
+    async verifyConnection() {
+      const transport = await createSmtpTransport(getSettings());
+      await transport.verify();
     },
   };
 }
 
-function explain(error: Error & { command?: string; responseCode?: number }): never {
-  const refusedForGood = error.command === 'RCPT TO' && (error.responseCode ?? 0) >= 500;
-  throw refusedForGood ? new UndeliverableMail(`SMTP ${error.responseCode}`) : error;
+async function createSmtpTransport(settings: SmtpSettings): Promise<Transporter> {
+  // Imported lazily, to shorten the cold start of the functions that send no mail.
+  const { createTransport } = await import('nodemailer');
+  const { host, port, tls, user, password, timeoutMs } = settings;
+  return createTransport({
+    host,
+    port,
+    tls,
+    secure: port === IMPLICIT_TLS_PORT,
+    requireTLS: true,
+    auth: { user, pass: password },
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+  });
+}
+
+/** Only a 5xx reply to `RCPT TO` is permanent: other errors can be fixed in the settings. */
+function rethrowSmtpError(error: Error & { command?: string; responseCode?: number }): never {
+  const isPermanent = error.command === 'RCPT TO' && (error.responseCode ?? 0) >= 500;
+  throw isPermanent ? new PermanentMailError(`RCPT TO returned ${error.responseCode}`) : error;
 }
