@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CurrencyField } from '@/components/CurrencyField';
 import { FormProblem } from '@/components/FormProblem';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,7 +12,6 @@ import { useCommand } from '@/lib/api/commands';
 import { deviceCurrency } from '@/lib/device-currency';
 import { submitForm, useCheckedForm } from '@/lib/hooks/use-checked-form';
 
-import { CurrencyField } from './CurrencyField';
 import { Entrance, OtherWay } from './Entrance';
 import { NameField } from './fields';
 import { NoWayBack } from './NoWayBack';
