@@ -32,7 +32,6 @@ export function PdfPassword({ refused, onSubmit }: Props): ReactElement {
       <EmptyState icon={Lock} title={t('files.locked.title')} message={t('files.locked.message')} />
       <Card>
         <PasswordField
-          autoFocus
           control={control}
           name="password"
           purpose="current"

@@ -9,6 +9,7 @@ export const files = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   rotate: 'Rotate',
+  fullScreen: 'Full screen',
   save: 'Save or share',
   saveFailed: 'The file could not be saved. Try again.',
   cannotShow: {
