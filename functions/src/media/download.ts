@@ -1,11 +1,9 @@
 import type { FileAddress, FileType, FileVariant } from '@/domain/files/attachment';
 import type { Member } from '@/domain/organization/member';
 import { refuse } from '@/domain/problems';
-import { owns } from '@/domain/requests/permissions';
 
-import { doc, read } from '../store';
 import { readBytes } from './chunks';
-import { readableRequest, recordsOf } from './records';
+import { requireReadableFile } from './records';
 
 export interface DownloadedFile {
   mimeType: FileType;
@@ -17,12 +15,7 @@ export async function downloadFile(
   address: FileAddress,
   variant: FileVariant,
 ): Promise<DownloadedFile> {
-  const [request, record] = await Promise.all([
-    readableRequest(member, address),
-    read(doc(recordsOf(address), address.attachmentId)),
-  ]);
-  if (!record || !(record.sealed || owns(member, request))) refuse('fileNotFound');
-
+  const record = await requireReadableFile(member, address);
   const bytes = await readBytes({ ...address, uploadId: record.uploadId }, variant);
   if (!bytes) refuse('fileNotFound');
   return { bytes, mimeType: variant === 'thumbnail' ? 'image/jpeg' : record.mimeType };

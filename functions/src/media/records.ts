@@ -47,6 +47,18 @@ export async function ownRequest(
   return owns(member, request) ? request : refuse('notAllowed');
 }
 
+/** Mirrors the security rule: the submitter reads any file, and other readers only sealed ones. */
+export async function requireReadableFile(
+  member: Member,
+  address: FileAddress,
+): Promise<FileRecord> {
+  const [request, record] = await Promise.all([
+    readableRequest(member, address),
+    read(doc(recordsOf(address), address.attachmentId)),
+  ]);
+  return record && (record.sealed || owns(member, request)) ? record : refuse('fileNotFound');
+}
+
 interface FileChange {
   tx: Transaction;
   request: StoredRequest;

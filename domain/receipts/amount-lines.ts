@@ -1,0 +1,102 @@
+import { minorDigits } from '../currencies';
+import { maxAmountMinor } from '../money';
+import { type AmountKind, classifyLabel } from './labels';
+import { isSameColumn, type Row } from './rows';
+
+/** A label with the amounts that follow it. Amounts are unsigned, in minor units. */
+export interface AmountLine {
+  kind: AmountKind | null;
+  /** Every well-formed amount on the line, from left to right. */
+  amounts: number[];
+  /** The possible values of the last number: two if OCR may have dropped its decimal mark. */
+  candidates: number[];
+}
+
+const PERCENTAGE_DATE_OR_TIME =
+  /\d+([.,]\d+)? ?%|\d{1,4}([./-])\d\d?\2(\d{4}|\d\d)(?!\d)|\d\d?:\d\d/g;
+const NUMBER =
+  /(?:\d{1,3}(?:[ '’]\d{3})+(?=[.,]\d\d(?!\d)|\s*\p{Sc})|\d+)(?:[.,]\d+)*|(?<![\p{L}\d])\.\d\d/gu;
+const AMOUNT_ONLY = /^\D{0,4}\d[\d.,' ]*\D{0,4}$/;
+
+export function parseAmountLines(rows: Row[], currency: string): AmountLine[] {
+  const texts = rows.flatMap((row, index) => splitAtLabels(row, rows[index + 1]));
+  const usesDecimals =
+    texts.flatMap(findNumbers).filter((number) => hasDecimals(number, currency)).length > 1;
+  return resolveKindsByPosition(
+    texts.flatMap((text) => parseLine(text, currency, usesDecimals) ?? []),
+  );
+}
+
+export function listCandidates(lines: AmountLine[], kinds: AmountKind[]): number[] {
+  return lines.flatMap(({ kind, candidates }) => (kind && kinds.includes(kind) ? candidates : []));
+}
+
+/** Starts a new text at each labelled cell. A label without a number takes the one below it. */
+function splitAtLabels(row: Row, nextRow: Row | undefined): string[] {
+  const isHeader =
+    !/\d[.,]\d\d|\d$/.test(row.text) && nextRow?.cells.every(({ text }) => AMOUNT_ONLY.test(text));
+  const texts: string[] = [];
+  for (const cell of row.cells) {
+    if (classifyLabel(cell.text) === null) {
+      texts.push(`${texts.pop() ?? ''}  ${cell.text}`);
+    } else {
+      const isOnlyPair = row.cells.length === 1 && nextRow?.cells.length === 1;
+      const cellBelow = nextRow?.cells.find((other) => isOnlyPair || isSameColumn(cell, other));
+      texts.push(isHeader && cellBelow ? `${cell.text}  ${cellBelow.text}` : cell.text);
+    }
+  }
+  return texts;
+}
+
+function parseLine(text: string, currency: string, usesDecimals: boolean): AmountLine | null {
+  const kind = classifyLabel(text);
+  const numbers = findNumbers(text).filter(
+    (number) => parseMinor(number, currency) <= maxAmountMinor(currency),
+  );
+  const amounts = numbers
+    .filter((number) => hasDecimals(number, currency))
+    .map((number) => parseMinor(number, currency));
+  if (amounts.length > 0) return { kind, amounts, candidates: amounts.slice(-1) };
+
+  // An integer counts as money only at the end of a labelled line.
+  const integer = numbers.at(-1) ?? '';
+  const isAtEnd = /^\D{0,6}$/.test(text.slice(text.lastIndexOf(integer) + integer.length));
+  if (!kind || !isAtEnd || /item|artik|articl|[*#]|xx/i.test(text)) return null;
+  if (!/^[1-9]\d{0,6}$|[.,' ]\d{3}$/.test(integer)) return null;
+
+  const amount = parseMinor(integer, currency);
+  if (!usesDecimals) return { kind, amounts: [amount], candidates: [amount] };
+  return {
+    kind,
+    amounts: [],
+    candidates: /^\d{3,}$/.test(integer) ? [amount, Number(integer)] : [amount],
+  };
+}
+
+function findNumbers(text: string): string[] {
+  const cleaned = text
+    .replace(PERCENTAGE_DATE_OR_TIME, '  ')
+    .replace(/(\d) ?([.,]) ?(\d\d)\b/g, '$1$2$3');
+  return cleaned.match(NUMBER) ?? [];
+}
+
+function hasDecimals(number: string, currency: string): boolean {
+  // Some tills print two decimal places for a currency that has none.
+  return /[.,](\d+)$/.exec(number)?.[1]?.length === (minorDigits(currency) || 2);
+}
+
+function parseMinor(number: string, currency: string): number {
+  const digitCount = minorDigits(currency);
+  const value = Number(number.replace(/\D/g, ''));
+  if (!hasDecimals(number, currency)) return value * 10 ** digitCount;
+  return digitCount === 0 ? Math.round(value / 100) : value;
+}
+
+/** "Balance" is the change after a payment, and the total before one. */
+function resolveKindsByPosition(lines: AmountLine[]): AmountLine[] {
+  return lines.map((line, index) => {
+    if (line.kind !== 'balance') return line;
+    const isAfterPayment = listCandidates(lines.slice(0, index), ['tendered']).length > 0;
+    return { ...line, kind: isAfterPayment ? 'change' : 'total' };
+  });
+}

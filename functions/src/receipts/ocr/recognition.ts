@@ -1,0 +1,53 @@
+import type { TextBox } from '@/domain/receipts/text-box';
+
+import { type Bitmap, cropRegion } from './bitmap';
+import type { Region } from './geometry';
+import { loadModels } from './models';
+
+type RecognizedText = Pick<TextBox, 'text' | 'confidence'>;
+
+const INPUT_HEIGHT = 48;
+const MAX_INPUT_WIDTH = 2400;
+const BLANK_INDEX = 0;
+/** The model underpredicts spaces, especially between capitals, so the threshold is low. */
+const MIN_SPACE_PROBABILITY = 0.03;
+
+export async function recognizeRegion(page: Bitmap, region: Region): Promise<RecognizedText> {
+  const { runRecognition, alphabet } = await loadModels();
+  const width = Math.min(MAX_INPUT_WIDTH, Math.ceil((INPUT_HEIGHT * region.width) / region.height));
+  const line = cropRegion(page, region, { width, height: INPUT_HEIGHT });
+  return decodeText(await runRecognition(line), alphabet);
+}
+
+/** Greedy CTC decoding: takes the most probable entry at each step, dropping repeats and blanks. */
+function decodeText(probabilities: Float32Array, alphabet: string[]): RecognizedText {
+  let text = '';
+  let previousIndex = BLANK_INDEX;
+  let probabilitySum = 0;
+  let characterCount = 0;
+  for (let offset = 0; offset < probabilities.length; offset += alphabet.length) {
+    const step = probabilities.subarray(offset, offset + alphabet.length);
+    const index = findMaxIndex(step);
+    if (index === BLANK_INDEX) {
+      const spaceProbability = step.at(-1) ?? 0;
+      if (spaceProbability > MIN_SPACE_PROBABILITY && /\p{L}$/u.test(text)) text += ' ';
+    } else if (index !== previousIndex) {
+      text += alphabet[index];
+      probabilitySum += step[index] ?? 0;
+      characterCount += 1;
+    }
+    previousIndex = index;
+  }
+  return {
+    text: text.replace(/ +/g, ' ').trim(),
+    confidence: characterCount === 0 ? 0 : probabilitySum / characterCount,
+  };
+}
+
+function findMaxIndex(values: Float32Array): number {
+  let maxIndex = 0;
+  for (let index = 1; index < values.length; index += 1) {
+    if ((values[index] ?? 0) > (values[maxIndex] ?? 0)) maxIndex = index;
+  }
+  return maxIndex;
+}
