@@ -48,6 +48,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WAKE_LOCK',
     ],
   },
   web: { output: 'single', favicon: asset('favicon.png'), themeColor: NAVY },
@@ -69,6 +70,8 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
+    // Uploads source maps. The upload fails the native build if SENTRY_AUTH_TOKEN is unset.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
   experiments: { reactCompiler: true },
   extra: Object.fromEntries(SETTING_NAMES.map((name) => [name, process.env[name] || undefined])),
