@@ -38,12 +38,19 @@ service cloud.firestore {
 
       allow get: if isOwner();
       allow create, update: if isOwner()
-        && request.resource.data.keys().hasOnly(['theme'])
-        && request.resource.data.get('theme', 'system') in ['system', 'light', 'dark'];
+        && request.resource.data.keys().hasOnly(['theme', 'mailEnabled', 'activityReadAt'])
+        && request.resource.data.get('theme', 'system') in ['system', 'light', 'dark']
+        && request.resource.data.get('mailEnabled', true) is bool
+        && request.resource.data.get('activityReadAt', request.time) is timestamp;
     }
 
     match /invites/{code} {
       allow read: if holds(resource.data.orgId, ['admin']);
+    }
+
+    // The log export queries the collection group, filtered by `orgId`.
+    match /{requestPath=**}/logEvents/{eventId} {
+      allow list: if holds(resource.data.orgId, ['finance', 'admin']);
     }
 
     match /organizations/{orgId} {
@@ -51,18 +58,20 @@ service cloud.firestore {
         return holds(orgId, ['finance', 'admin']);
       }
 
-      // Mirrors mayRead in domain/requests/permissions.ts. A draft has neither list of ids.
-      function mayRead(data) {
+      // Mirrors `mayRead` in domain/requests/permissions.ts. `inboxIds` and `deciderIds` grant
+      // nothing beyond `participantIds`, but a rule must name the field that a query filters on.
+      function canReadRequestData(data) {
         return isMember(orgId) && (
           isUser(data.submitterId)
-          || request.auth.uid in data.currentApproverIds
+          || request.auth.uid in data.inboxIds
+          || request.auth.uid in data.deciderIds
           || request.auth.uid in data.participantIds
           || (oversees() && data.status in ['pending', 'changes_requested', 'approved', 'paid', 'rejected', 'withdrawn'])
         );
       }
 
       function mayReadRequest(requestId) {
-        return mayRead(get(/databases/$(database)/documents/organizations/$(orgId)/requests/$(requestId)).data);
+        return canReadRequestData(get(/databases/$(database)/documents/organizations/$(orgId)/requests/$(requestId)).data);
       }
 
       allow get: if isMember(orgId);
@@ -70,6 +79,10 @@ service cloud.firestore {
       match /members/{uid} {
         allow read: if isMember(orgId);
         allow get: if isUser(uid) && signedInSince(resource.data);
+
+        match /activity/{entryId} {
+          allow read: if isUser(uid) && isMember(orgId);
+        }
       }
 
       match /workflows/{requestType} {
@@ -85,16 +98,25 @@ service cloud.firestore {
           return value is string && value.size() <= maxLength;
         }
 
+        function isTextOrNull(value, maxLength) {
+          return value == null || isText(value, maxLength);
+        }
+
+        function isIntOrNull(value) {
+          return value == null || value is int;
+        }
+
         function isDayOrNull(value) {
           return value == null || (value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'));
         }
 
-        // Roomier than a submission's limits, so that an overlong text is kept while it is trimmed.
+        // The length limits exceed a submission's, so that overlong input is stored until it is edited.
         function isOwnDraft(data) {
           return data.keys().hasOnly([
               'id', 'orgId', 'submitterId', 'status', 'revision', 'createdAt', 'updatedAt',
               'type', 'title', 'category', 'amountMinor', 'amountText', 'currency',
-              'expenseDate', 'neededBy', 'description', 'attachmentIds'
+              'expenseDate', 'neededBy', 'description', 'attachmentIds', 'advanceId', 'merchant',
+              'originalAmountMinor', 'originalAmountText', 'originalCurrency', 'taxMinor', 'taxText'
             ])
             && data.id == requestId
             && data.orgId == orgId
@@ -106,18 +128,25 @@ service cloud.firestore {
             && data.type in ['reimbursement', 'advance']
             && isText(data.title, 1000)
             && isText(data.category, 128)
-            && (data.amountMinor == null || data.amountMinor is int)
+            && isIntOrNull(data.amountMinor)
             && isText(data.amountText, 1000)
             && data.currency == get(/databases/$(database)/documents/organizations/$(orgId)).data.currency
             && isDayOrNull(data.expenseDate)
             && isDayOrNull(data.neededBy)
             && isText(data.description, 20000)
+            && isTextOrNull(data.advanceId, 128)
+            && isTextOrNull(data.merchant, 1000)
+            && isIntOrNull(data.originalAmountMinor)
+            && isText(data.originalAmountText, 1000)
+            && isTextOrNull(data.originalCurrency, 3)
+            && isIntOrNull(data.taxMinor)
+            && isText(data.taxText, 1000)
             && data.attachmentIds is list
             && data.attachmentIds.size() <= 10
             && data.attachmentIds.join(',').matches('[\\w,-]{0,1000}');
         }
 
-        allow read: if mayRead(resource.data);
+        allow read: if canReadRequestData(resource.data);
         // A device looks before it first saves a draft.
         allow get: if isMember(orgId) && resource == null;
         allow create: if isMember(orgId)

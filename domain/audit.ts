@@ -1,6 +1,7 @@
 import type { Attachment } from './files/attachment';
 import { unique } from './ids';
 import { appliesTo } from './organization/workflow';
+import { getOpenBalanceMinor } from './requests/advance';
 import type { LogEvent } from './requests/log';
 import type { Payout } from './requests/payout';
 import { replay } from './requests/replay';
@@ -26,12 +27,14 @@ export interface Difference {
 
 type Comparison = [what: string, found: unknown, expected: unknown];
 
-/** Where a request, its files or its payout depart from what its log says. */
+/** Compares a request, its attachments and its payout with its log events. */
 export function auditRequest(dossier: Dossier): Difference[] {
   return differences(dossier.request.reference, [
     ...compareState(dossier),
     ...compareFiles(dossier),
     ...compareMoney(dossier),
+    ...comparePayoutDetails(dossier),
+    ...compareSettlements(dossier),
   ]);
 }
 
@@ -95,5 +98,24 @@ function compareMoney({ request, payout }: Dossier): Comparison[] {
     ['stages passed over', approvedAt === null ? [] : lacking.map(({ name }) => name), []],
     ['payout', paid, status === 'paid' ? due : null],
     ['paidMinor', paidMinor, paid],
+  ];
+}
+
+function comparePayoutDetails({ request, events, payout }: Dossier): Comparison[] {
+  const expected = events.findLast(({ correction }) => correction)?.correction?.after ?? payout;
+  return [
+    ['paidOn', request.paidOn, expected?.paidOn ?? null],
+    ['payout method', request.payout?.method, expected?.method],
+    ['payout reference', request.payout?.reference, expected?.reference],
+    ['payout offset', request.payout?.offset?.amountMinor, payout?.offset?.amountMinor],
+  ];
+}
+
+function compareSettlements({ request, events }: Dossier): Comparison[] {
+  const settlements = events.flatMap(({ settlement }) => settlement ?? []);
+  const expectedBalance = Math.max(getOpenBalanceMinor({ ...request, settlements }), 0);
+  return [
+    ['open balance', getOpenBalanceMinor(request), expectedBalance],
+    ['hasOpenBalance', request.hasOpenBalance, expectedBalance > 0],
   ];
 }

@@ -3,3 +3,14 @@ export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number
     items.slice(index * batchSize, (index + 1) * batchSize),
   );
 }
+
+/** Groups `items` by key, in order of first occurrence. Node 20 has no `Map.groupBy`. */
+export function groupItems<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[][] {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = groups.get(getKey(item)) ?? [];
+    group.push(item);
+    groups.set(getKey(item), group);
+  }
+  return [...groups.values()];
+}

@@ -5,7 +5,7 @@ import { utcOffsetSchema } from './days';
 import { idSchema } from './ids';
 import { inviteCommands, type InviteResults } from './invites/commands';
 import { organizationCommands } from './organization/commands';
-import { requestCommands } from './requests/commands';
+import { requestCommands, type RequestResults } from './requests/commands';
 
 /** Everything that a signed-in person can ask of the server. The app and the server are typed by it. */
 export const commands = {
@@ -15,7 +15,7 @@ export const commands = {
   ...requestCommands,
 };
 
-type Results = AccountResults & InviteResults;
+type Results = AccountResults & InviteResults & RequestResults;
 
 export type CommandName = keyof typeof commands;
 export type CommandInput<Name extends CommandName> = z.output<(typeof commands)[Name]>;

@@ -3,6 +3,9 @@ import * as z from 'zod';
 /** A calendar day as `YYYY-MM-DD`. It is the same day in every time zone, and sorts as text. */
 export type Day = string;
 
+/** A calendar month as `YYYY-MM`. */
+export type Month = string;
+
 /** Milliseconds since 1970. */
 export type Instant = number;
 
@@ -24,6 +27,15 @@ export function dayAt(instant: Instant, utcOffsetMinutes: number): Day {
 
 export function addDays(day: Day, days: number): Day {
   return dayAt(Date.parse(day) + days * DAY_MS, 0);
+}
+
+/** Returns the first instant after `day` in the time zone `utcOffsetMinutes`. */
+export function getEndOfDay(day: Day, utcOffsetMinutes: number): Instant {
+  return Date.parse(day) + DAY_MS - utcOffsetMinutes * MINUTE_MS;
+}
+
+export function getMonth(day: Day): Month {
+  return day.slice(0, 7);
 }
 
 /** Reads a date field, which is empty or half-filled until a day is chosen. */

@@ -1,5 +1,6 @@
 import type { Account } from './accounts/account';
 import type { Preferences } from './accounts/preferences';
+import type { ActivityEntry } from './activity/activity';
 import type { Attachment } from './files/attachment';
 import type { Invite } from './invites/invite';
 import type { AdminLogEntry } from './organization/admin-log';
@@ -23,6 +24,8 @@ export const paths = {
   invites: (): Path<Invite> => 'invites',
   organizations: (): Path<Organization> => 'organizations',
   members: (orgId: string): Path<Member> => under(orgId, 'members'),
+  activity: (orgId: string, memberId: string): Path<ActivityEntry> =>
+    under(orgId, `members/${memberId}/activity`),
   workflows: (orgId: string): Path<Workflow> => under(orgId, 'workflows'),
   workflowVersions: (orgId: string, type: RequestType): Path<Workflow> =>
     under(orgId, `workflows/${type}/versions`),

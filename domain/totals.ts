@@ -1,4 +1,4 @@
-import type { StoredRequest } from './requests/request';
+import type { Instant, Month } from './days';
 
 /** How many requests, and the sum of their amounts in minor units (or, for a duration, seconds). */
 export interface Tally {
@@ -7,10 +7,10 @@ export interface Tally {
 }
 
 /**
- * Keyed by status, and by:
- * - `turnaround` (organization): first submission to final approval
- * - `unrouted` (organization): pending with no approver
- * - `inbox` (member): waiting on this member
+ * The keys in each bucket:
+ * - organization: each status, `unrouted`, `turnaround`, `openAdvances`, `offset`, `returned`
+ * - member: each status, `openAdvances`, `inbox`, `delegated:<endsAt>`
+ * - month: `paid`, `offset`, `returned`, `category:<id>`, `stage:<name>`
  */
 export type Tallies = Partial<Record<string, Tally>>;
 
@@ -23,7 +23,7 @@ export interface TotalsShard {
 /** Tallies by bucket. */
 export type Totals = Record<string, Tallies>;
 
-interface Entry extends Tally {
+export interface Entry extends Tally {
   bucket: string;
   key: string;
 }
@@ -34,46 +34,48 @@ export function memberBucket(memberId: string): string {
   return `member-${memberId}`;
 }
 
-export function shardCount(bucket: string): number {
-  return bucket === ORGANIZATION_BUCKET ? 10 : 1;
+const MONTH_BUCKET_PREFIX = 'month-';
+
+export function getMonthBucket(month: Month): string {
+  return MONTH_BUCKET_PREFIX + month;
+}
+
+/** More shards allow more writes per second, and each costs the Dashboard one read. */
+export function getShardCount(bucket: string): number {
+  if (bucket === ORGANIZATION_BUCKET) return 10;
+  return bucket.startsWith(MONTH_BUCKET_PREFIX) ? 3 : 1;
 }
 
 export function tallyOf(tallies: Tallies | undefined, key: string): Tally {
   return tallies?.[key] ?? { count: 0, sum: 0 };
 }
 
-/** What one request adds to the totals. Commits and recounts both rest on this alone. */
-function contribution(request: StoredRequest | null): Entry[] {
-  if (!request || request.status === 'draft') return [];
-  const { status, currentApproverIds, approvedAt } = request;
-  const entry = (
-    bucket: string,
-    key: string,
-    sum = request.paidMinor ?? request.amountMinor,
-  ): Entry => ({ bucket, key, count: 1, sum });
+/** Returns the tallies with keys of the form `<prefix>:<name>`. */
+export function listTallies(
+  tallies: Tallies | undefined,
+  prefix: 'category' | 'stage' | 'delegated',
+): (Tally & { name: string })[] {
+  return Object.keys(tallies ?? {})
+    .filter((key) => key.startsWith(`${prefix}:`))
+    .map((key) => ({ ...tallyOf(tallies, key), name: key.slice(prefix.length + 1) }));
+}
 
-  const entries = [
-    entry(ORGANIZATION_BUCKET, status),
-    entry(memberBucket(request.submitterId), status),
-    ...currentApproverIds.map((id) => entry(memberBucket(id), 'inbox')),
-  ];
-  if (status === 'pending' && currentApproverIds.length === 0) {
-    entries.push(entry(ORGANIZATION_BUCKET, 'unrouted'));
-  }
-  if (approvedAt !== null) {
-    entries.push(
-      entry(
-        ORGANIZATION_BUCKET,
-        'turnaround',
-        Math.round((approvedAt - request.submittedAt) / 1000),
-      ),
-    );
-  }
-  return entries;
+/** Counts the requests that a member can review at `now`, as approver or as delegate. */
+export function getInboxCount(memberTallies: Tallies | undefined, now: Instant): number {
+  return listTallies(memberTallies, 'delegated')
+    .filter(({ name: endsAt }) => now < Number(endsAt))
+    .reduce((total, { count }) => total + count, tallyOf(memberTallies, 'inbox').count);
+}
+
+/** Returns payouts minus offsets and returns, for the organization's bucket or a month's. */
+export function getNetPaidMinor(tallies: Tallies | undefined): number {
+  return (
+    tallyOf(tallies, 'paid').sum - tallyOf(tallies, 'offset').sum - tallyOf(tallies, 'returned').sum
+  );
 }
 
 /** Sums entries, leaving out whatever comes to nothing. */
-function sumEntries(entries: Entry[]): Totals {
+export function sumEntries(entries: Entry[]): Totals {
   const totals: Totals = {};
   for (const { bucket, key, count, sum } of entries) {
     const tallies = (totals[bucket] ??= {});
@@ -83,20 +85,6 @@ function sumEntries(entries: Entry[]): Totals {
     if (Object.keys(tallies).length === 0) delete totals[bucket];
   }
   return totals;
-}
-
-/** What a state change adds to the totals. */
-export function totalsDelta(before: StoredRequest | null, after: StoredRequest): Totals {
-  const undone = contribution(before).map((entry) => ({
-    ...entry,
-    count: -entry.count,
-    sum: -entry.sum,
-  }));
-  return sumEntries([...undone, ...contribution(after)]);
-}
-
-export function recount(requests: StoredRequest[]): Totals {
-  return sumEntries(requests.flatMap(contribution));
 }
 
 export function sumShards(shards: TotalsShard[]): Totals {

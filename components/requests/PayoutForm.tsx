@@ -12,7 +12,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { typedAmount } from '@/domain/money';
-import { type Payment, paymentFormSchema, PAYOUT_METHODS } from '@/domain/requests/payout';
+import { type Payment, createPaymentFormSchema, PAYOUT_METHODS } from '@/domain/requests/payment';
 import { owns, seenOf } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import { useCommand } from '@/lib/api/commands';
@@ -37,7 +37,7 @@ export function PayoutForm({ request, onClose, onViewRequest }: Props): ReactEle
   const member = useMember();
   const pay = useCommand('pay');
   const { reference, submitterName, title, amountMinor, currency } = request;
-  const form = useCheckedForm(paymentFormSchema(request, today(), deviceLocale), {
+  const form = useCheckedForm(createPaymentFormSchema(request, today(), deviceLocale), {
     amount: typedAmount(amountMinor, currency, deviceLocale),
     paidOn: today(),
     method: 'bank_transfer',
@@ -46,8 +46,8 @@ export function PayoutForm({ request, onClose, onViewRequest }: Props): ReactEle
   const { control } = form;
   const { isDirty } = useFormState({ control });
 
-  async function record(payment: Payment): Promise<void> {
-    await pay.run({ ...seenOf(request), payment });
+  async function record(payment: Omit<Payment, 'offset'>): Promise<void> {
+    await pay.run({ ...seenOf(request), payment: { ...payment, offset: null } });
     toast(t('requests.payout.done', { reference }));
     onClose();
   }

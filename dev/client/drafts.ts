@@ -19,8 +19,8 @@ export function today(): Day {
   return dayAt(Date.now(), UTC_OFFSET_MINUTES);
 }
 
-/** Picks a request's fields out of `given`, and makes up valid ones for the rest. */
-export function fieldsOf(given: Partial<RequestFields> = {}): RequestFields {
+/** Picks the request fields from `overrides`, with valid defaults for those that are missing. */
+export function createFields(overrides: Partial<RequestFields> = {}): RequestFields {
   const {
     type = 'reimbursement',
     title = 'Taxi to the airport',
@@ -30,13 +30,32 @@ export function fieldsOf(given: Partial<RequestFields> = {}): RequestFields {
     neededBy = type === 'advance' ? addDays(today(), 7) : null,
     description = '',
     attachmentIds = [],
-  } = given;
-  return { type, title, category, amountMinor, expenseDate, neededBy, description, attachmentIds };
+    advanceId = null,
+    originalAmountMinor = null,
+    originalCurrency = null,
+    taxMinor = null,
+    merchant = null,
+  } = overrides;
+  return {
+    type,
+    title,
+    category,
+    amountMinor,
+    expenseDate,
+    neededBy,
+    description,
+    attachmentIds,
+    advanceId,
+    originalAmountMinor,
+    originalCurrency,
+    taxMinor,
+    merchant,
+  };
 }
 
 export async function saveDraft(person: Person, given?: Partial<RequestFields>): Promise<Draft> {
   const { currency } = await person.read(paths.organizations(), person.orgId);
-  const fields = fieldsOf(given);
+  const fields = createFields(given);
   const draft: Draft = {
     ...fields,
     id: randomUUID(),
@@ -45,6 +64,8 @@ export async function saveDraft(person: Person, given?: Partial<RequestFields>):
     status: 'draft',
     currency,
     amountText: typedAmount(fields.amountMinor, currency, 'en-US'),
+    originalAmountText: '',
+    taxText: '',
     revision: 1,
     createdAt: Date.now(),
     updatedAt: Date.now(),

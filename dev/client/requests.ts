@@ -1,9 +1,9 @@
 import { paths } from '@/domain/paths';
 import type { RequestFields } from '@/domain/requests/fields';
-import type { Payment } from '@/domain/requests/payout';
+import type { Payment } from '@/domain/requests/payment';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import { drawReceipt } from '../demo/receipt';
-import { fieldsOf, saveDraft, today, upload, type FileToUpload } from './drafts';
+import { createFields, saveDraft, today, upload, type FileToUpload } from './drafts';
 import type { Person } from './person';
 
 // Each step takes the request as the person last saw it, and gives it back as it is afterwards.
@@ -25,7 +25,7 @@ export async function submit(
   given?: Partial<RequestFields>,
   files?: FileToUpload[],
 ): Promise<SubmittedRequest> {
-  const fields = fieldsOf(given);
+  const fields = createFields(given);
   const draft = await saveDraft(person, fields);
   const attachmentIds: string[] = [];
   for (const file of files ?? (await receiptsFor(fields, draft.currency))) {
@@ -75,7 +75,10 @@ export async function resubmit(
   request: SubmittedRequest,
   changes?: Partial<RequestFields>,
 ): Promise<SubmittedRequest> {
-  await person.run('resubmit', { ...seen(request), fields: fieldsOf({ ...request, ...changes }) });
+  await person.run('resubmit', {
+    ...seen(request),
+    fields: createFields({ ...request, ...changes }),
+  });
   return reread(person, request);
 }
 
@@ -94,6 +97,7 @@ export async function pay(
     paidOn: today(),
     method: 'bank_transfer',
     reference: '',
+    offset: null,
     ...given,
   };
   await person.run('pay', { ...seen(request), payment });

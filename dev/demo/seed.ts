@@ -1,6 +1,6 @@
 import { addDays } from '@/domain/days';
 import type { SubmittedRequest } from '@/domain/requests/request';
-import { fieldsOf, saveDraft, today } from '../client/drafts';
+import { createFields, saveDraft, today } from '../client/drafts';
 import { approve, pay, reject, requestChanges, submit, withdraw } from '../client/requests';
 import type { Stack } from '../stack/stack';
 import { DEMO_CLAIMS, type DemoClaim } from './claims';
@@ -17,7 +17,7 @@ export async function seedDemo(stack: Stack): Promise<DemoStaff> {
 async function enter(claim: DemoClaim, staff: DemoStaff): Promise<unknown> {
   const { by, merchant, items, state } = claim;
   const day = addDays(today(), claim.day);
-  const fields = fieldsOf({
+  const fields = createFields({
     ...claim,
     ...(merchant ? { expenseDate: day } : { type: 'advance', neededBy: day }),
     amountMinor: totalOf(items),

@@ -1,4 +1,4 @@
-import type { Instant } from '../days';
+import type { Day, Instant } from '../days';
 import type { RequestType } from '../requests/request';
 import type { Step } from '../step';
 import type { Role } from './member';
@@ -12,6 +12,8 @@ export type AdminChange =
   | { kind: 'rolesChanged' | 'memberJoined'; name: string; roles: Role[] }
   | { kind: 'managerChanged'; name: string; managerName: string | null }
   | { kind: 'memberDeactivated' | 'memberReactivated' | 'memberLeft'; name: string }
+  | { kind: 'absenceSet'; name: string; delegateName: string; until: Day }
+  | { kind: 'absenceCleared'; name: string }
   | { kind: 'inviteCreated' | 'inviteRevoked'; name: string | null; roles: Role[] }
   | { kind: 'invitesImported'; count: number };
 

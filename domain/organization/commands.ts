@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { idSchema } from '../ids';
 import { REQUEST_TYPES } from '../requests/request';
+import { absenceInputSchema } from './absence';
 import { rolesSchema } from './member';
 import { categorySchema, organizationNameSchema } from './organization';
 import { stageRulesSchema } from './workflow';
@@ -12,6 +13,7 @@ export const organizationCommands = {
   setRoles: z.strictObject({ memberId: idSchema, roles: rolesSchema }),
   setManager: z.strictObject({ memberId: idSchema, managerId: idSchema.nullable() }),
   setActive: z.strictObject({ memberId: idSchema, active: z.boolean() }),
+  setAbsence: z.strictObject({ memberId: idSchema, absence: absenceInputSchema.nullable() }),
   saveWorkflow: z.strictObject({
     requestType: z.enum(REQUEST_TYPES),
     /** The version that was edited, so that two admins cannot overwrite each other. */

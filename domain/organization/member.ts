@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { Instant } from '../days';
 import { because } from '../problems';
 import { fold, requiredLine, searchTermsOf } from '../text';
+import type { Absence } from './absence';
 
 export const ROLES = ['employee', 'approver', 'finance', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -15,6 +16,8 @@ export interface Member {
   roles: Role[];
   managerId: string | null;
   active: boolean;
+  /** Not cleared on expiry: read it with `getActiveAbsence`. */
+  absence: Absence | null;
   joinedAt: Instant;
   /** Set when they left or deleted their account. Unlike a deactivation, no admin can undo it. */
   leftAt: Instant | null;

@@ -2,7 +2,8 @@ import * as z from 'zod';
 
 import type { Instant } from '../days';
 import { idSchema } from '../ids';
-import { refuse } from '../problems';
+import { amountProblems, checkAmount } from '../money';
+import { refuse, refuseIfAny } from '../problems';
 import { fold, optionalLine, requiredLine } from '../text';
 
 export const MAX_CATEGORIES = 100;
@@ -13,6 +14,8 @@ export const categorySchema = z.strictObject({
   id: idSchema,
   name: requiredLine(40),
   ledgerCode: optionalLine(30),
+  /** A request above this amount gets a warning. It is not blocked. */
+  limitMinor: z.int().nullable().default(null),
   archived: z.boolean(),
 });
 export type Category = z.infer<typeof categorySchema>;
@@ -35,7 +38,7 @@ export const DEFAULT_CATEGORIES: Category[] = Object.entries({
   software: 'Software',
   training: 'Training',
   other: 'Other',
-}).map(([id, name]) => ({ id, name, ledgerCode: '', archived: false }));
+}).map(([id, name]) => ({ id, name, ledgerCode: '', limitMinor: null, archived: false }));
 
 export function openCategories({ categories }: Pick<Organization, 'categories'>): Category[] {
   return categories.filter(({ archived }) => !archived);
@@ -45,8 +48,12 @@ export function findCategory(organization: Organization, id: string): Category |
   return organization.categories.find((category) => category.id === id);
 }
 
-/** The organization's categories with this one added or replaced. */
-export function withCategory(organization: Organization, saved: Category): Category[] {
+/** Returns `organization.categories` with `saved` added or replaced. */
+export function upsertCategory(organization: Organization, saved: Category): Category[] {
+  const { currency } = organization;
+  if (saved.limitMinor !== null) {
+    refuseIfAny(amountProblems(checkAmount(saved.limitMinor, currency), currency, 'limit'));
+  }
   const categories = findCategory(organization, saved.id)
     ? organization.categories.map((category) => (category.id === saved.id ? saved : category))
     : [...organization.categories, saved];
@@ -61,14 +68,18 @@ export function withCategory(organization: Organization, saved: Category): Categ
   return categories;
 }
 
-export type CategoryEdit = 'added' | 'renamed' | 'coded' | 'uncoded' | 'archived' | 'restored';
+export type CategoryEdit =
+  'added' | 'renamed' | 'coded' | 'uncoded' | 'limitSet' | 'limitRemoved' | 'archived' | 'restored';
 
-/** What saving a category does to it. `before` is null for a new one. */
-export function categoryEdits(before: Category | null, after: Category): CategoryEdit[] {
+/** Lists the differences from `before` to `after`. `before` is null for a new category. */
+export function listCategoryEdits(before: Category | null, after: Category): CategoryEdit[] {
   const edits: CategoryEdit[] = [];
   if (after.name !== before?.name) edits.push(before ? 'renamed' : 'added');
   if (after.ledgerCode !== (before?.ledgerCode ?? '')) {
     edits.push(after.ledgerCode ? 'coded' : 'uncoded');
+  }
+  if (after.limitMinor !== (before?.limitMinor ?? null)) {
+    edits.push(after.limitMinor === null ? 'limitRemoved' : 'limitSet');
   }
   if (after.archived !== (before?.archived ?? false)) {
     edits.push(after.archived ? 'archived' : 'restored');

@@ -5,6 +5,7 @@ export type OrganizationReason =
   | 'managerIsSelf'
   | 'managerCycle'
   | 'memberGone'
+  | 'delegateIneligible'
   | 'categoryNameTaken'
   | 'tooManyCategories'
   | 'lastCategory'

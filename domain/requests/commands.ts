@@ -1,11 +1,15 @@
 import * as z from 'zod';
 
 import { idSchema } from '../ids';
-import { because } from '../problems';
+import { because, type Problem } from '../problems';
+import { advanceReturnSchema } from './advance-return';
 import { fieldsSchema } from './fields';
-import { paymentSchema } from './payout';
+import { offsetSchema, paymentSchema, payoutDetailsSchema } from './payment';
 
 const COMMENT_LENGTH = { max: 1000 };
+
+/** The maximum number of requests in one `approveMany` or `payMany` call. */
+export const MAX_BULK_SIZE = 200;
 
 export const optionalCommentSchema = z
   .string()
@@ -20,6 +24,16 @@ export const commentSchema = optionalCommentSchema.refine(
 const about = z.strictObject({ requestId: idSchema });
 const seen = about.extend({ stageIndex: z.int().nonnegative(), revision: z.int().nonnegative() });
 
+function createBulkSchema<Item extends z.ZodType>(itemSchema: Item): z.ZodArray<Item> {
+  return z
+    .array(itemSchema)
+    .min(1)
+    .refine(
+      ({ length }) => length <= MAX_BULK_SIZE,
+      because('tooManyRequests', { max: MAX_BULK_SIZE }),
+    );
+}
+
 export const requestCommands = {
   submit: about.extend({ fields: fieldsSchema }),
   resubmit: seen.extend({ fields: fieldsSchema }),
@@ -29,4 +43,26 @@ export const requestCommands = {
   withdraw: seen,
   pay: seen.extend({ payment: paymentSchema }),
   deleteDraft: about,
+  addComment: about.extend({ comment: commentSchema }),
+  sendReminder: about,
+  reassignRequest: seen.extend({ approverId: idSchema, comment: commentSchema }),
+  recordReturn: seen.extend({ advanceReturn: advanceReturnSchema, comment: optionalCommentSchema }),
+  correctPayout: seen.extend({ details: payoutDetailsSchema, comment: optionalCommentSchema }),
+  approveMany: z.strictObject({ requests: createBulkSchema(seen) }),
+  payMany: z.strictObject({
+    requests: createBulkSchema(
+      seen.extend({ amountMinor: z.int(), offset: offsetSchema.nullable() }),
+    ),
+    details: payoutDetailsSchema,
+  }),
 };
+
+/** Every request that is not in `failures` succeeded. */
+export interface BulkResult {
+  failures: { requestId: string; problems: Problem[] }[];
+}
+
+export interface RequestResults {
+  approveMany: BulkResult;
+  payMany: BulkResult;
+}

@@ -4,7 +4,7 @@ import { type Day, dayOrNull, type Instant } from '../days';
 import { parseAmount, typedAmount } from '../money';
 import { openCategories, type Organization } from '../organization/organization';
 import { type Problem, reportProblems } from '../problems';
-import { type FieldContext, fieldProblems, fieldsSchema, type RequestFields } from './fields';
+import { type FieldContext, listFieldProblems, fieldsSchema, type RequestFields } from './fields';
 import { REQUEST_TYPES, type StoredRequest } from './request';
 
 /** A request that its submitter is still writing: private, possibly incomplete, and theirs to save. */
@@ -17,6 +17,8 @@ export interface Draft extends Omit<RequestFields, 'amountMinor'> {
   /** Null until `amountText` can be read. */
   amountMinor: number | null;
   amountText: string;
+  originalAmountText: string;
+  taxText: string;
   /** Starts at 1 and rises by one with each save, which is how two devices notice each other. */
   revision: number;
   createdAt: Instant;
@@ -52,7 +54,7 @@ export function requestFormSchema(
       expenseDate: dayOrNull(form.expenseDate),
       neededBy: dayOrNull(form.neededBy),
     });
-    reportProblems(issues, fieldProblems(fields, context, amount));
+    reportProblems(issues, listFieldProblems(fields, context, amount));
     return fields;
   });
 }

@@ -1,7 +1,7 @@
 import { dayAt } from '../days';
 import { DEFAULT_CATEGORIES } from '../organization/organization';
 import { requestFormSchema } from './draft';
-import { fieldProblems, fieldsSchema } from './fields';
+import { listFieldProblems, fieldsSchema } from './fields';
 
 const archived = { id: 'fax', name: 'Fax', ledgerCode: '', archived: true };
 const organization = { id: 'acme', currency: 'USD', categories: [...DEFAULT_CATEGORIES, archived] };
@@ -19,7 +19,7 @@ const advance = { type: 'advance', neededBy: '2026-03-01', attachmentIds: [] };
 
 function reasons(changes, context) {
   const fields = fieldsSchema.parse({ ...claim, ...changes });
-  return fieldProblems(fields, { organization, today: '2026-03-01', ...context }).map(
+  return listFieldProblems(fields, { organization, today: '2026-03-01', ...context }).map(
     ({ field, reason }) => `${field}: ${reason}`,
   );
 }

@@ -1,19 +1,30 @@
 import * as z from 'zod';
 
+import { currencySchema } from '../currencies';
 import { type Day, daySchema } from '../days';
 import { MAX_ATTACHMENTS } from '../files/attachment';
 import { idSchema, unique } from '../ids';
 import { amountProblems, checkAmount, type ParsedAmount } from '../money';
 import { findCategory, type Organization } from '../organization/organization';
 import type { Problem } from '../problems';
-import { oneLine } from '../text';
+import { oneLine, optionalLine } from '../text';
+import { listOriginalAmountProblems, listTaxProblems } from './optional-amounts';
 import { REQUEST_TYPES, type SubmittedRequest } from './request';
 import { amountCeiling } from './stages';
 
 const TITLE_LENGTH = { min: 3, max: 80 };
 const DESCRIPTION_LENGTH = { max: 1000 };
 
-/** What a submitter states. This is only its shape: `fieldProblems` holds the rules. */
+const EMPTY_REIMBURSEMENT_FIELDS = {
+  expenseDate: null,
+  advanceId: null,
+  originalAmountMinor: null,
+  originalCurrency: null,
+  taxMinor: null,
+  merchant: null,
+};
+
+/** What a submitter states. This is only its shape: `listFieldProblems` holds the rules. */
 export const fieldsSchema = z
   .strictObject({
     type: z.enum(REQUEST_TYPES),
@@ -25,9 +36,20 @@ export const fieldsSchema = z
     neededBy: daySchema.nullable(),
     description: z.string().trim(),
     attachmentIds: z.array(idSchema).overwrite(unique),
+    /** The submitter's open advance that this reimbursement is offset against. */
+    advanceId: idSchema.nullable().default(null),
+    /** The price in `originalCurrency`. `amountMinor` stays in the organization's currency. */
+    originalAmountMinor: z.int().nullable().default(null),
+    originalCurrency: currencySchema.nullable().default(null),
+    /** The tax included in `amountMinor`. */
+    taxMinor: z.int().nullable().default(null),
+    /** As read from the receipt. Used to suggest the submitter's previous category. */
+    merchant: optionalLine(80).nullable().default(null),
   })
   .overwrite((fields) =>
-    fields.type === 'advance' ? { ...fields, expenseDate: null } : { ...fields, neededBy: null },
+    fields.type === 'advance'
+      ? { ...fields, ...EMPTY_REIMBURSEMENT_FIELDS }
+      : { ...fields, neededBy: null },
   );
 export type RequestFields = z.infer<typeof fieldsSchema>;
 
@@ -38,8 +60,8 @@ export interface FieldContext {
   previous?: SubmittedRequest;
 }
 
-/** All that stands between these fields and a submission. A form passes the `amount` it read. */
-export function fieldProblems(
+/** Validates `fields` for submission. A form passes its parse result as `amount`. */
+export function listFieldProblems(
   fields: RequestFields,
   context: FieldContext,
   amount: ParsedAmount = checkAmount(fields.amountMinor, context.organization.currency),
@@ -54,6 +76,8 @@ export function fieldProblems(
       ? neededByProblem(fields, context)
       : expenseDateProblem(fields, context),
     descriptionProblem(fields),
+    ...listOriginalAmountProblems(fields, context.organization.currency),
+    ...(amount.ok ? listTaxProblems(fields, context.organization.currency) : []),
   ].filter((problem) => problem !== null);
 }
 

@@ -1,7 +1,9 @@
 import type { Instant } from '../days';
 import type { Attachment } from '../files/attachment';
 import type { Member } from '../organization/member';
+import type { Settlement } from './advance';
 import type { RequestFields } from './fields';
+import type { PayoutDetails } from './payment';
 import type { Payout } from './payout';
 import type { SubmittedRequest } from './request';
 import type { RequestStage } from './stages';
@@ -16,7 +18,13 @@ export type Action =
   | 'resubmitted'
   | 'withdrawn'
   | 'paid'
-  | 'rerouted';
+  | 'rerouted'
+  | 'reassigned'
+  | 'reminded'
+  | 'commented'
+  | 'offset'
+  | 'returned'
+  | 'payout_corrected';
 
 export type SealedFile = Pick<
   Attachment,
@@ -32,7 +40,9 @@ export interface Snapshot {
 export interface LogEvent {
   /** The operation id of the command that caused it. */
   id: string;
+  orgId: string;
   requestId: string;
+  requestReference: string;
   /** Orders the log, from 1. Clocks can tie or disagree. */
   sequence: number;
   /** Null when the server acted by itself. */
@@ -44,8 +54,14 @@ export interface LogEvent {
   comment: string | null;
   /** On `submitted` and `resubmitted`. */
   snapshot?: Snapshot;
-  /** On `rerouted`: who it waits on now. */
+  /** On `rerouted` and `reassigned`: the new approvers. */
   approverNames?: string[];
+  /** On a delegate's decision: the approver that the actor represented. */
+  onBehalfOf?: { id: string; name: string };
+  /** On `offset` and `returned`. */
+  settlement?: Settlement;
+  /** On `payout_corrected`. */
+  correction?: { before: PayoutDetails; after: PayoutDetails };
   at: Instant;
 }
 
@@ -56,30 +72,38 @@ export interface Change {
   payout?: Payout;
 }
 
+/** A `Change` whose `event` is null if only `delegations` changed, which is not logged. */
+export type RequestUpdate = Omit<Change, 'event'> & { event: LogEvent | null };
+
 export interface Cause {
   actor: Member | null;
   operationId: string;
   now: Instant;
 }
 
-type Happening = Pick<LogEvent, 'action' | 'snapshot' | 'approverNames'> & {
+export interface EventDetails extends Pick<
+  LogEvent,
+  'action' | 'snapshot' | 'approverNames' | 'onBehalfOf' | 'settlement' | 'correction'
+> {
   stage?: RequestStage;
   comment?: string;
-};
+}
 
-/** Logs something that leaves the request's status, stage and content as they were. */
-export function note(
+/** Appends a log event without incrementing `request.revision`. */
+export function appendEvent(
   request: SubmittedRequest,
-  { stage, comment, ...happening }: Happening,
+  { stage, comment, ...details }: EventDetails,
   { actor, operationId, now }: Cause,
 ): Change {
   const sequence = request.eventCount + 1;
   return {
     request: { ...request, eventCount: sequence, updatedAt: now },
     event: {
-      ...happening,
+      ...details,
       id: operationId,
+      orgId: request.orgId,
       requestId: request.id,
+      requestReference: request.reference,
       sequence,
       actorId: actor?.id ?? null,
       actorName: actor?.displayName ?? null,
@@ -91,8 +115,22 @@ export function note(
   };
 }
 
-/** Logs a change of status, stage or content, after which commands on the old revision are stale. */
-export function revise(request: SubmittedRequest, happening: Happening, cause: Cause): Change {
-  const revised = { ...request, revision: request.revision + 1, currentApproverIds: [] };
-  return note(revised, happening, cause);
+/**
+ * Appends a log event and increments `request.revision`, so commands on the previous revision are
+ * stale. Clears the routing fields; `routeChange` sets them again if the status is `pending`.
+ */
+export function reviseRequest(
+  request: SubmittedRequest,
+  details: EventDetails,
+  cause: Cause,
+): Change {
+  const revised = {
+    ...request,
+    revision: request.revision + 1,
+    currentApproverIds: [],
+    delegations: [],
+    inboxIds: [],
+    remindedAt: null,
+  };
+  return appendEvent(revised, details, cause);
 }

@@ -16,4 +16,15 @@ export type RequestReason =
   | 'submitterGone'
   | 'payoutNotApprovedAmount'
   | 'payoutAboveApproved'
-  | 'ownPayout';
+  | 'ownPayout'
+  | 'originalCurrencySame'
+  | 'taxAboveAmount'
+  | 'approverIneligible'
+  | 'reminderThrottled'
+  | 'tooManyComments'
+  | 'tooManyRequests'
+  | 'advanceNotOpen'
+  | 'offsetChanged'
+  | 'returnAboveBalance'
+  | 'ownReturn'
+  | 'correctionUnchanged';

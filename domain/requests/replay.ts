@@ -18,7 +18,7 @@ export interface Replay {
   impossible: number[];
 }
 
-// An action that is not listed leaves the request as it was, and may come at any time.
+// The statuses in which each action is valid. An unlisted action is valid in any status.
 const COMES_FROM: Partial<Record<Action, Status[]>> = {
   submitted: ['draft'],
   resubmitted: ['changes_requested'],
@@ -27,6 +27,11 @@ const COMES_FROM: Partial<Record<Action, Status[]>> = {
   rejected: ['pending', 'changes_requested'],
   withdrawn: ['pending'],
   paid: ['approved'],
+  reassigned: ['pending'],
+  reminded: ['pending'],
+  offset: ['paid'],
+  returned: ['paid'],
+  payout_corrected: ['paid'],
 };
 
 /** `events` are in the order of their sequence numbers. */

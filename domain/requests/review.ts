@@ -1,42 +1,50 @@
+import { dayAt, getMonth } from '../days';
+import { unique } from '../ids';
 import type { Member } from '../organization/member';
 import { refuse } from '../problems';
 import type { Step } from '../step';
-import { type Change, revise } from './log';
-import { mayCloseAbandoned, mayReview, mayWithdraw } from './permissions';
+import { type Change, reviseRequest } from './log';
+import { canReviewRequest, findDelegation, mayCloseAbandoned, mayWithdraw } from './permissions';
 import type { SubmittedRequest } from './request';
-import { currentStage, stagesAhead } from './stages';
+import { currentStage, type StageDuration, stagesAhead, updateCurrentStage } from './stages';
 
 interface Objection {
   comment: string;
   submitter: Member;
 }
 
-export function approve(request: SubmittedRequest, comment: string, step: Step): Change {
-  if (!mayReview(step.actor, request)) refuse('notAllowed');
-
-  const stage = currentStage(request);
-  const stages = request.stages.map((each) =>
-    each === stage ? { ...stage, approvedMinor: request.amountMinor } : each,
-  );
-  const [next] = stagesAhead(request);
-  return revise(
-    next
-      ? { ...request, stages, stageIndex: next.index, stageEnteredAt: step.now }
-      : { ...request, stages, status: 'approved', approvedAt: step.now },
-    { action: 'approved', stage, comment },
-    step,
-  );
+interface Decision {
+  action: 'approved' | 'rejected' | 'changes_requested';
+  comment: string;
+  update: Partial<SubmittedRequest>;
 }
 
-export function reject(
+export function approveRequest(request: SubmittedRequest, comment: string, step: Step): Change {
+  const { actor, now } = step;
+  if (!canReviewRequest(actor, request, now)) refuse('notAllowed');
+
+  const stages = updateCurrentStage(request, {
+    approvedMinor: request.amountMinor,
+    approvedByName: actor.displayName,
+  });
+  const [nextStage] = stagesAhead(request);
+  const update: Decision['update'] = nextStage
+    ? { stages, stageIndex: nextStage.index, stageEnteredAt: now }
+    : { stages, status: 'approved', approvedAt: now };
+  return recordDecision(request, { action: 'approved', comment, update }, step);
+}
+
+export function rejectRequest(
   request: SubmittedRequest,
   { comment, submitter }: Objection,
   step: Step,
 ): Change {
-  if (!mayReview(step.actor, request) && !mayCloseAbandoned(step.actor, request, submitter)) {
+  const { actor, now } = step;
+  if (!canReviewRequest(actor, request, now) && !mayCloseAbandoned(actor, request, submitter)) {
     refuse('notAllowed');
   }
-  return halt(request, 'rejected', comment, step);
+  const update: Decision['update'] = { status: 'rejected', duplicateKeys: [] };
+  return recordDecision(request, { action: 'rejected', comment, update }, step);
 }
 
 export function requestChanges(
@@ -44,25 +52,47 @@ export function requestChanges(
   { comment, submitter }: Objection,
   step: Step,
 ): Change {
-  if (!mayReview(step.actor, request)) refuse('notAllowed');
+  if (!canReviewRequest(step.actor, request, step.now)) refuse('notAllowed');
   if (!submitter.active) refuse('submitterGone');
-  return halt(request, 'changes_requested', comment, step);
+  const update: Decision['update'] = { status: 'changes_requested' };
+  return recordDecision(request, { action: 'changes_requested', comment, update }, step);
 }
 
-export function withdraw(request: SubmittedRequest, step: Step): Change {
+export function withdrawRequest(request: SubmittedRequest, step: Step): Change {
   if (!mayWithdraw(step.actor, request)) refuse('notAllowed');
-  return halt(request, 'withdrawn', '', step);
-}
-
-function halt(
-  request: SubmittedRequest,
-  status: 'rejected' | 'changes_requested' | 'withdrawn',
-  comment: string,
-  step: Step,
-): Change {
-  return revise(
-    { ...request, status },
-    { action: status, stage: currentStage(request), comment },
+  return reviseRequest(
+    { ...request, status: 'withdrawn', duplicateKeys: [] },
+    { action: 'withdrawn', stage: currentStage(request) },
     step,
   );
+}
+
+function recordDecision(
+  request: SubmittedRequest,
+  { action, comment, update }: Decision,
+  step: Step,
+): Change {
+  const deciderIds = unique([...request.deciderIds, step.actor.id]);
+  // An admin who rejects an abandoned request was never routed to.
+  const participantIds = unique([...request.participantIds, step.actor.id]);
+  // While the status is `changes_requested`, the elapsed time is the submitter's.
+  const stageDurations =
+    request.status === 'pending'
+      ? [...request.stageDurations, measureStageDuration(request, step)]
+      : request.stageDurations;
+  const delegation = findDelegation(step.actor, request, step.now);
+  const onBehalfOf = delegation && { id: delegation.approverId, name: delegation.approverName };
+  return reviseRequest(
+    { ...request, ...update, deciderIds, participantIds, stageDurations },
+    { action, stage: currentStage(request), comment, ...(onBehalfOf && { onBehalfOf }) },
+    step,
+  );
+}
+
+function measureStageDuration(request: SubmittedRequest, { now }: Step): StageDuration {
+  return {
+    stageName: currentStage(request).name,
+    month: getMonth(dayAt(now, 0)),
+    seconds: Math.round((now - request.stageEnteredAt) / 1000),
+  };
 }

@@ -1,38 +1,46 @@
+import type { Instant } from '../days';
 import { sameItems, unique } from '../ids';
 import { holds, type Member } from '../organization/member';
 import { MAX_STAGE_APPROVERS } from '../organization/workflow';
 import { refuse } from '../problems';
-import { type Cause, type Change, note } from './log';
-import { isEligible } from './permissions';
-import type { SubmittedRequest } from './request';
-import { currentStage } from './stages';
+import type { Step } from '../step';
+import { assignDelegates, hasSameDelegations } from './delegation';
+import { appendEvent, type Cause, type Change, type RequestUpdate, reviseRequest } from './log';
+import { canReassignRequest, isEligible } from './permissions';
+import type { StoredRequest, SubmittedRequest } from './request';
+import { currentStage, updateCurrentStage } from './stages';
 
 /** Who reviews, in order, when a stage names nobody who can. */
 export const FALLBACK_ROLES = ['admin', 'finance'] as const;
 
+export type RoutableRequest = Pick<
+  SubmittedRequest,
+  'submitterId' | 'amountMinor' | 'stages' | 'stageIndex' | 'currentApproverIds'
+>;
+
 // `members` need not be the whole organization: those who could matter are enough.
 
 /** Whom the current stage's rule names, whether or not they can review. */
-export function namedApproverIds(request: SubmittedRequest, members: Member[]): string[] {
+export function namedApproverIds(request: RoutableRequest, members: Member[]): string[] {
   const { approverMode, approverIds } = currentStage(request);
   if (approverMode === 'members') return approverIds;
   const managerId = members.find(({ id }) => id === request.submitterId)?.managerId;
   return managerId ? [managerId] : [];
 }
 
-function eligibleIds(ids: string[], request: SubmittedRequest, members: Member[]): string[] {
+function eligibleIds(ids: string[], request: RoutableRequest, members: Member[]): string[] {
   return unique(ids).filter((id) =>
     members.some((member) => member.id === id && isEligible(member, request)),
   );
 }
 
-function lostAnApprover(request: SubmittedRequest, members: Member[]): boolean {
+function lostAnApprover(request: RoutableRequest, members: Member[]): boolean {
   const { currentApproverIds } = request;
   return eligibleIds(currentApproverIds, request, members).length < currentApproverIds.length;
 }
 
 /** Who can act at the current stage, by its frozen rule and today's members. */
-export function resolveApprovers(request: SubmittedRequest, members: Member[]): string[] {
+export function resolveApprovers(request: RoutableRequest, members: Member[]): string[] {
   const named = eligibleIds(namedApproverIds(request, members), request, members);
   const [admins = [], finance = []] = FALLBACK_ROLES.map((role) => {
     const holders = members.filter((member) => holds(member, role)).map(({ id }) => id);
@@ -46,31 +54,73 @@ export function resolveApprovers(request: SubmittedRequest, members: Member[]): 
   return approverIds.length > 0 ? approverIds : finance;
 }
 
-function waitingOn(request: SubmittedRequest, currentApproverIds: string[]): SubmittedRequest {
-  const participantIds = unique([...request.participantIds, ...currentApproverIds]);
-  return { ...request, currentApproverIds, participantIds };
+/** True if `change` produced a new pending revision, whose routing fields are empty. */
+export function needsRouting(before: StoredRequest | null, { request }: Change): boolean {
+  return request.status === 'pending' && request.revision !== before?.revision;
 }
 
-/** Completes a change that brought a request to a stage, by finding that stage's approvers. */
-export function route(change: Change, members: Member[]): Change {
-  if (change.request.status !== 'pending') return change;
-  const approverIds = resolveApprovers(change.request, members);
-  // Later on there is no draft to go back to, so the request waits in view of the admins.
-  if (approverIds.length === 0 && change.event.action === 'submitted') refuse('noApprover');
-  return { ...change, request: waitingOn(change.request, approverIds) };
+/** Assigns approvers and delegates to a change for which `needsRouting` is true. */
+export function routeChange(change: Change, members: Member[]): Change {
+  const { request, event } = change;
+  const approverIds = resolveApprovers(request, members);
+  // After the first submission there is no draft to keep, so the request stays pending, unrouted.
+  if (approverIds.length === 0 && event.action === 'submitted') refuse('noApprover');
+  const routed = assignDelegates(
+    { ...request, currentApproverIds: approverIds },
+    members,
+    event.at,
+  );
+  return { ...change, request: routed };
 }
 
-/** Moves a request after its organization's members changed. Gives null if it is where it belongs. */
-export function reroute(request: SubmittedRequest, members: Member[], cause: Cause): Change | null {
+/** Recomputes approvers and delegates from `members`. Returns null if both are unchanged. */
+export function rerouteRequest(
+  request: SubmittedRequest,
+  members: Member[],
+  cause: Cause,
+): RequestUpdate | null {
   if (request.status !== 'pending') return null;
   const stage = currentStage(request);
-  const settled = request.currentApproverIds.length > 0 && !lostAnApprover(request, members);
-  if (settled && stage.approverMode === 'members') return null;
+  const keepsApprovers =
+    stage.approverMode === 'members' &&
+    request.currentApproverIds.length > 0 &&
+    !lostAnApprover(request, members);
+  const approverIds = keepsApprovers
+    ? request.currentApproverIds
+    : resolveApprovers(request, members);
+  const rerouted = assignDelegates(
+    { ...request, currentApproverIds: approverIds },
+    members,
+    cause.now,
+  );
 
-  const approverIds = resolveApprovers(request, members);
-  if (sameItems(approverIds, request.currentApproverIds)) return null;
+  if (sameItems(approverIds, request.currentApproverIds)) {
+    return hasSameDelegations(request, rerouted) ? null : { request: rerouted, event: null };
+  }
   const approverNames = approverIds.flatMap(
     (id) => members.find((member) => member.id === id)?.displayName ?? [],
   );
-  return note(waitingOn(request, approverIds), { action: 'rerouted', stage, approverNames }, cause);
+  return appendEvent(rerouted, { action: 'rerouted', stage, approverNames }, cause);
+}
+
+/** Replaces the current stage's rule, so the choice also holds after a resubmit or a reroute. */
+export function reassignRequest(
+  request: SubmittedRequest,
+  { approver, comment }: { approver: Member | null; comment: string },
+  step: Step,
+): Change {
+  if (!canReassignRequest(step.actor, request)) refuse('notAllowed');
+  if (!approver || !isEligible(approver, request)) {
+    refuse('approverIneligible', { field: 'approverId' });
+  }
+  const stages = updateCurrentStage(request, {
+    approverMode: 'members',
+    approverIds: [approver.id],
+  });
+  const approverNames = [approver.displayName];
+  return reviseRequest(
+    { ...request, stages },
+    { action: 'reassigned', stage: currentStage(request), approverNames, comment },
+    step,
+  );
 }

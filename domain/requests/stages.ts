@@ -1,9 +1,19 @@
+import type { Month } from '../days';
 import { appliesTo, type Stage, type StageRule } from '../organization/workflow';
 import type { SubmittedRequest } from './request';
 
 export interface RequestStage extends Stage {
   /** The amount that this stage approved, once it has. */
   approvedMinor: number | null;
+  approvedByName: string | null;
+}
+
+/** The time from entering a stage to a reviewer's decision. */
+export interface StageDuration {
+  stageName: string;
+  /** The UTC month of the decision. */
+  month: Month;
+  seconds: number;
 }
 
 type Staged = Pick<SubmittedRequest, 'stages' | 'stageIndex' | 'amountMinor'>;
@@ -23,6 +33,7 @@ export function startStages(rules: StageRule[], amountMinor: number): Staged {
     ...rule,
     index,
     approvedMinor: null,
+    approvedByName: null,
   }));
   return { stages, stageIndex: Math.max(first, 0), amountMinor };
 }
@@ -31,6 +42,14 @@ export function currentStage({ stages, stageIndex }: Staged): RequestStage {
   const stage = stages[stageIndex];
   if (!stage) throw new RangeError(`No stage at index ${stageIndex}`);
   return stage;
+}
+
+/** Returns `stages` with `update` merged into the stage at `stageIndex`. */
+export function updateCurrentStage(
+  { stages, stageIndex }: Staged,
+  update: Partial<RequestStage>,
+): RequestStage[] {
+  return stages.map((stage) => (stage.index === stageIndex ? { ...stage, ...update } : stage));
 }
 
 export function stagesAhead({ stages, stageIndex, amountMinor }: Staged): RequestStage[] {

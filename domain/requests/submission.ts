@@ -1,20 +1,27 @@
 import type { Attachment } from '../files/attachment';
 import type { Organization } from '../organization/organization';
 import type { Workflow } from '../organization/workflow';
-import { refuse, refuseIfAny } from '../problems';
+import { type Problem, refuse, refuseIfAny } from '../problems';
 import type { Step } from '../step';
+import { searchTermsOf } from '../text';
+import { isOpenAdvance } from './advance';
 import type { Draft } from './draft';
-import { fieldProblems, type RequestFields } from './fields';
-import { type Change, revise, type Snapshot } from './log';
+import { listFieldProblems, type RequestFields } from './fields';
+import { type Change, reviseRequest, type Snapshot } from './log';
 import { mayEdit } from './permissions';
-import type { SubmittedRequest } from './request';
+import type { StoredRequest, SubmittedRequest } from './request';
 import { currentStage, startStages } from './stages';
+import { listDuplicateKeys, listWarnings, type PossibleDuplicate } from './warnings';
 
 export interface Submission {
   fields: RequestFields;
   organization: Organization;
   /** Those of `fields.attachmentIds` that the server has recorded under this request. */
   attachments: Attachment[];
+  /** The request with the id `fields.advanceId`, if it exists. */
+  advance: StoredRequest | null;
+  /** Other requests that share one of this submission's `duplicateKeys`. */
+  possibleDuplicates: PossibleDuplicate[];
 }
 
 interface FirstSubmission extends Submission {
@@ -24,14 +31,22 @@ interface FirstSubmission extends Submission {
 }
 
 /** `draft` is null when the request is submitted before any draft of it reached the server. */
-export function submit(draft: Draft | null, submission: FirstSubmission, step: Step): Change {
+export function submitRequest(
+  draft: Draft | null,
+  submission: FirstSubmission,
+  step: Step,
+): Change {
   const { fields, organization, workflow } = submission;
   const { actor, now, today } = step;
-  refuseIfAny(fieldProblems(fields, { organization, today }));
+  refuseIfAny([
+    ...listFieldProblems(fields, { organization, today }),
+    ...listAdvanceProblems(submission, actor.id),
+  ]);
 
   const request: SubmittedRequest = {
     ...fields,
     ...startStages(workflow.stages, fields.amountMinor),
+    ...computeDerivedFields(submission, submission.reference, actor.id),
     id: submission.requestId,
     orgId: organization.id,
     reference: submission.reference,
@@ -42,27 +57,50 @@ export function submit(draft: Draft | null, submission: FirstSubmission, step: S
     revision: draft?.revision ?? 0,
     workflowVersion: workflow.version,
     currentApproverIds: [],
+    delegations: [],
+    inboxIds: [],
     participantIds: [],
+    deciderIds: [],
+    commenterIds: [],
+    stageDurations: [],
     eventCount: 0,
+    payout: null,
     paidMinor: null,
-    // A draft is dated by its device, whose clock may run ahead.
+    paidOn: null,
+    settlements: [],
+    hasOpenBalance: false,
+    returnMonths: [],
+    // `draft.createdAt` comes from the device's clock, which may be ahead of `now`.
     createdAt: Math.min(draft?.createdAt ?? now, now),
     submittedAt: now,
     stageEnteredAt: now,
+    remindedAt: null,
     approvedAt: null,
     updatedAt: now,
   };
   const snapshot = snapshotOf(submission, actor.id);
-  return revise(request, { action: 'submitted', stage: currentStage(request), snapshot }, step);
+  return reviseRequest(
+    request,
+    { action: 'submitted', stage: currentStage(request), snapshot },
+    step,
+  );
 }
 
-export function resubmit(previous: SubmittedRequest, submission: Submission, step: Step): Change {
+export function resubmitRequest(
+  previous: SubmittedRequest,
+  submission: Submission,
+  step: Step,
+): Change {
   const { fields, organization } = submission;
   if (!mayEdit(step.actor, previous)) refuse('notAllowed');
-  refuseIfAny(fieldProblems(fields, { organization, today: step.today, previous }));
+  refuseIfAny([
+    ...listFieldProblems(fields, { organization, today: step.today, previous }),
+    ...listAdvanceProblems(submission, step.actor.id),
+  ]);
 
-  return revise(
-    { ...previous, ...fields, status: 'pending', stageEnteredAt: step.now },
+  const derivedFields = computeDerivedFields(submission, previous.reference, step.actor.id);
+  return reviseRequest(
+    { ...previous, ...fields, ...derivedFields, status: 'pending', stageEnteredAt: step.now },
     {
       action: 'resubmitted',
       stage: currentStage(previous),
@@ -70,6 +108,25 @@ export function resubmit(previous: SubmittedRequest, submission: Submission, ste
     },
     step,
   );
+}
+
+function listAdvanceProblems({ fields, advance }: Submission, submitterId: string): Problem[] {
+  if (fields.advanceId === null || isOpenAdvance(advance, submitterId)) return [];
+  return [{ reason: 'advanceNotOpen', field: 'advanceId' }];
+}
+
+function computeDerivedFields(
+  submission: Submission,
+  reference: string,
+  submitterId: string,
+): Pick<SubmittedRequest, 'advanceReference' | 'duplicateKeys' | 'warnings' | 'searchTerms'> {
+  const { fields, advance } = submission;
+  return {
+    advanceReference: isOpenAdvance(advance, submitterId) ? advance.reference : null,
+    duplicateKeys: listDuplicateKeys(submission, submitterId),
+    warnings: listWarnings(submission, submitterId),
+    searchTerms: searchTermsOf(fields.title, reference, reference.replace('-', '')),
+  };
 }
 
 function snapshotOf({ fields, attachments }: Submission, submitterId: string): Snapshot {

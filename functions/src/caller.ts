@@ -21,6 +21,9 @@ export interface Call extends Omit<Step, 'actor'> {
   caller: Caller;
   /** The organization that the caller claims to be in. */
   orgId: string | null;
+  utcOffsetMinutes: number;
+  /** True inside a bulk command, which sends its notification mail once, at the end. */
+  defersMail?: boolean;
 }
 
 export function callerOf(token: DecodedIdToken): Caller {

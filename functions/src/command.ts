@@ -42,6 +42,7 @@ export const command = callable({ memory: '512MiB' }, ({ auth, data }) => {
   return run(name, input, {
     ...ids,
     caller: callerOf(auth.token),
+    utcOffsetMinutes,
     now,
     today: dayAt(now, utcOffsetMinutes),
   });

@@ -25,7 +25,7 @@ export function useInbox(): LivePage<SubmittedRequest> {
   return useLivePage(
     {
       path: paths.requests<SubmittedRequest>(orgId),
-      where: [['currentApproverIds', 'array-contains', id]],
+      where: [['inboxIds', 'array-contains', id]],
       orderBy: ['submittedAt', 'asc'],
     },
     { saved: true },

@@ -1,4 +1,4 @@
-import { fieldsOf, mediaUrl, saveDraft } from '@/dev/client/drafts';
+import { createFields, mediaUrl, saveDraft } from '@/dev/client/drafts';
 import { requestChanges, reread, resubmit } from '@/dev/client/requests';
 import { paths } from '@/domain/paths';
 import { invoicePdf } from '@/test/fixtures/pdfs';
@@ -24,7 +24,7 @@ async function draftWithBill(owner = company.employee) {
   async function submit() {
     await owner.run('submit', {
       requestId: draft.id,
-      fields: fieldsOf({ attachmentIds: ['bill'] }),
+      fields: createFields({ attachmentIds: ['bill'] }),
     });
     return reread(owner, draft);
   }

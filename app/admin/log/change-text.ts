@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import type { AdminChange } from '@/domain/organization/admin-log';
-import { categoryEdits } from '@/domain/organization/organization';
+import { listCategoryEdits } from '@/domain/organization/organization';
 
 import { rolesText } from '../words';
 
@@ -52,7 +52,9 @@ export function changeLines(change: AdminChange): string[] {
         code: category.ledgerCode,
         oldName: before?.name ?? '',
       };
-      return categoryEdits(before, category).map((edit) => t(`admin.log.category.${edit}`, values));
+      return listCategoryEdits(before, category).map((edit) =>
+        t(`admin.log.category.${edit}`, values),
+      );
     }
   }
 }

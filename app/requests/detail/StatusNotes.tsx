@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import type { Member } from '@/domain/organization/member';
 import type { LogEvent } from '@/domain/requests/log';
-import { mayEdit, mayReview } from '@/domain/requests/permissions';
+import { mayEdit, canReviewRequest } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
+import { useNow } from '@/lib/hooks/use-now';
 import { useMember } from '@/lib/stores/session';
 
 interface Props {
@@ -19,6 +20,7 @@ interface Props {
 export function StatusNotes({ request, events, submitter }: Props): ReactElement {
   const { t } = useTranslation();
   const member = useMember();
+  const now = useNow();
   const { status, submitterName: name } = request;
   const { actorName, comment } = events.findLast(({ action }) => action === status) ?? {};
   const submitterGone = submitter?.active === false;
@@ -36,7 +38,7 @@ export function StatusNotes({ request, events, submitter }: Props): ReactElement
       {submitterGone && status === 'changes_requested' && (
         <Notice message={t('requests.detail.abandoned', { name })} />
       )}
-      {submitterGone && mayReview(member, request) && (
+      {submitterGone && canReviewRequest(member, request, now) && (
         <Notice message={t('problems.submitterGone')} />
       )}
     </>

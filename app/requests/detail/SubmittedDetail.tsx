@@ -8,10 +8,11 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { mayReview } from '@/domain/requests/permissions';
+import { canReviewRequest } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import { useLogEvents } from '@/lib/api/log-events';
 import { useMemberById } from '@/lib/api/members';
+import { useNow } from '@/lib/hooks/use-now';
 import { useMember } from '@/lib/stores/session';
 
 import { DecisionDialog } from './DecisionDialog';
@@ -32,6 +33,7 @@ interface Props {
 export function SubmittedDetail({ request, onBack, onReviewed }: Props): ReactElement {
   const { t } = useTranslation();
   const member = useMember();
+  const now = useNow();
   const log = useLogEvents(request);
   const events = log.data ?? [];
   const files = events.findLast(({ snapshot }) => snapshot)?.snapshot?.files ?? [];
@@ -68,7 +70,7 @@ export function SubmittedDetail({ request, onBack, onReviewed }: Props): ReactEl
       <Section title={t('requests.timeline.title')}>
         <QueryState query={log}>{() => <Timeline request={request} events={events} />}</QueryState>
       </Section>
-      {mayReview(member, request) && (
+      {canReviewRequest(member, request, now) && (
         <Button
           variant="link"
           label={t('requests.review.addNote')}

@@ -8,10 +8,11 @@ import {
   mayCloseAbandoned,
   mayEdit,
   mayPay,
-  mayReview,
+  canReviewRequest,
   mayWithdraw,
 } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
+import { useNow } from '@/lib/hooks/use-now';
 import { confirm } from '@/lib/stores/confirm';
 import { useMember } from '@/lib/stores/session';
 import { toast } from '@/lib/stores/toast';
@@ -44,6 +45,7 @@ export function useActions(
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const member = useMember();
+  const now = useNow();
   const { send, busy, failure, clearFailure } = useDirectCommands();
   const [form, setForm] = useState<OpenForm | null>(null);
   const { id: requestId, reference } = request;
@@ -71,7 +73,7 @@ export function useActions(
     }
   }
 
-  const reviewing = mayReview(member, request);
+  const reviewing = canReviewRequest(member, request, now);
   const abandoned = submitter !== null && mayCloseAbandoned(member, request, submitter);
   const offers: (ButtonProps | false)[] = [
     (reviewing || abandoned) && {

@@ -1,14 +1,16 @@
 import { useState } from 'react';
 
 import type { LogEvent } from '@/domain/requests/log';
-import { mayReview } from '@/domain/requests/permissions';
+import { canReviewRequest } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
+import { useNow } from '@/lib/hooks/use-now';
 import { useMember } from '@/lib/stores/session';
 
 /** Whether it was this reviewer's turn while the request was open, and someone else ended it. */
 export function useOvertaken(request: SubmittedRequest, events: LogEvent[]): boolean {
   const member = useMember();
-  const myTurn = mayReview(member, request);
+  const now = useNow();
+  const myTurn = canReviewRequest(member, request, now);
   const [turnSeenAt, setTurnSeenAt] = useState(Infinity);
   if (myTurn && turnSeenAt !== request.eventCount) setTurnSeenAt(request.eventCount);
 

@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { dotted } from '@/components/requests/wording';
 import type { Instant } from '@/domain/days';
 import type { Member } from '@/domain/organization/member';
-import { mayReview, owns } from '@/domain/requests/permissions';
+import { canReviewRequest, owns } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import { currentStage, stagesAhead } from '@/domain/requests/stages';
 import { useMembersById } from '@/lib/api/members';
@@ -32,7 +32,7 @@ export function useStepsToCome(request: SubmittedRequest): StepContent[] {
   const ahead = stagesAhead(request).map(laterStep);
   switch (request.status) {
     case 'pending': {
-      const onWhom = mayReview(member, request)
+      const onWhom = canReviewRequest(member, request, now)
         ? t('requests.timeline.waitingForYou')
         : approversText(approvers, request.currentApproverIds.length);
       return [waiting(stage.name, onWhom, request.stageEnteredAt), ...ahead];

@@ -45,6 +45,7 @@ export function enrol(
     ...identityOf(displayName, caller.email),
     id: caller.uid,
     active: true,
+    absence: null,
     joinedAt: now,
     leftAt: null,
     signInsValidFrom: account.signInsValidFrom,

@@ -1,5 +1,6 @@
 import { auditRequest, auditTotals, type Difference } from '@/domain/audit';
-import { recount, sumShards, type Totals } from '@/domain/totals';
+import { recountTotals } from '@/domain/contributions';
+import { sumShards, type Totals } from '@/domain/totals';
 
 import { asOfNow, dossierPages, storedTotals } from './books';
 
@@ -17,7 +18,7 @@ export function auditOrganization(orgId: string): Promise<Audit> {
     for await (const dossiers of dossierPages(orgId, tx)) {
       requestCount += dossiers.length;
       differences.push(...dossiers.flatMap(auditRequest));
-      counted = sumTotals(counted, recount(dossiers.map(({ request }) => request)));
+      counted = sumTotals(counted, recountTotals(dossiers.map(({ request }) => request)));
     }
     const inTotals = auditTotals(await storedTotals(orgId, tx), counted);
     return { requestCount, differences: [...differences, ...inTotals] };

@@ -4,7 +4,7 @@ import { paths } from '@/domain/paths';
 import { refuse } from '@/domain/problems';
 
 import type { Call } from '../caller';
-import { administer } from '../organization/administer';
+import { runAdminCommand } from '../organization/administer';
 import { readableCode } from '../readable-code';
 import { collection, doc, find } from '../store';
 
@@ -12,7 +12,7 @@ export async function createInvite(
   { roles }: CommandInput<'createInvite'>,
   call: Call,
 ): Promise<CommandResult<'createInvite'>> {
-  await administer(call, async ({ actor: { orgId }, operationId, now }, tx) => {
+  await runAdminCommand(call, async ({ actor: { orgId }, operationId, now }, tx) => {
     const code = readableCode(INVITE_CODE_LENGTH);
     const expiresAt = now + INVITE_LIFETIME_MS;
     tx.create(doc(paths.invites(), code), {

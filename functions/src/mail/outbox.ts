@@ -4,10 +4,13 @@ import { warn } from 'firebase-functions/logger';
 import { HOUR_MS, type Instant, MINUTE_MS } from '@/domain/days';
 import type { Path } from '@/domain/paths';
 
+import { type Notification, sendNotification } from '../activity/send-notification';
 import { collection, db, doc, read } from '../store';
 import { type Mail, type MailSender, PermanentMailError } from './mail-sender';
 
-export interface QueuedMail extends Mail {
+export interface QueuedMail {
+  /** A notification is rendered at delivery, so the state change does not read its recipient. */
+  content: Mail | Notification;
   expiresAt: Instant;
   /** Set while a delivery holds the lease, so that a duplicate event does not send it again. */
   leasedAt: Instant | null;
@@ -20,9 +23,9 @@ const MAX_AGE_MS = 20 * HOUR_MS;
 // Longer than the function's timeout, so that only a terminated delivery loses its lease.
 const LEASE_DURATION_MS = 2 * MINUTE_MS;
 
-/** Queues `mail` in `tx`. A trigger sends it after the commit, so SMTP cannot delay or fail `tx`. */
-export function queueMail(mail: Mail, now: Instant, tx: Transaction): void {
-  tx.create(collection(outbox).doc(), { ...mail, expiresAt: now + MAX_AGE_MS, leasedAt: null });
+/** A trigger sends `content` after the commit, so SMTP cannot delay or fail `tx`. */
+export function queueMail(content: QueuedMail['content'], now: Instant, tx: Transaction): void {
+  tx.create(collection(outbox).doc(), { content, expiresAt: now + MAX_AGE_MS, leasedAt: null });
 }
 
 /** Sends and deletes the queued mail `id`. Idempotent; throws if the event should be retried. */
@@ -30,10 +33,11 @@ export async function deliverMail(id: string, sender: MailSender, now: Instant):
   const mail = await acquireLease(id, now);
   if (!mail) return;
 
-  const { to, subject, text, expiresAt } = mail;
+  const { content, expiresAt } = mail;
   try {
     if (expiresAt <= now) throw new PermanentMailError(`expiresAt ${expiresAt} has passed`);
-    await sender.send({ to, subject, text });
+    if ('to' in content) await sender.send(content);
+    else await sendNotification(content, sender, now);
   } catch (error) {
     if (!(error instanceof PermanentMailError)) {
       await doc(outbox, id).update({ leasedAt: null });

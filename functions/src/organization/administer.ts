@@ -9,20 +9,25 @@ import type { Step } from '@/domain/step';
 import { type Call, stepOf } from '../caller';
 import { db, doc, read } from '../store';
 
-/** The path of every admin command: one transaction, whose log entry also marks it as done. */
-export function administer(
-  call: Call,
-  work: (step: Step, tx: Transaction) => Promise<AdminChange[]>,
-): Promise<void> {
+type ApplyChanges = (step: Step, tx: Transaction) => Promise<AdminChange[]>;
+
+export function runAdminCommand(call: Call, applyChanges: ApplyChanges): Promise<void> {
+  // The role is checked after idempotency, since the first run may have removed it.
+  return runLoggedCommand(call, (step, tx) => {
+    if (!holds(step.actor, 'admin')) refuse('notAllowed');
+    return applyChanges(step, tx);
+  });
+}
+
+/** Runs `applyChanges` in a transaction. Its admin log entry is the idempotency record. */
+export function runLoggedCommand(call: Call, applyChanges: ApplyChanges): Promise<void> {
   return db.runTransaction(async (tx) => {
     const step = await stepOf(call, tx);
-    // Before the role, since the first run may have been an admin giving that role up.
-    const earlier = await read(doc(paths.adminLog(step.actor.orgId), step.operationId), tx);
-    if (earlier?.actorId === step.actor.id) return;
-    if (!holds(step.actor, 'admin')) refuse('notAllowed');
-    if (earlier) refuse('invalidInput', { field: 'operationId' });
+    const existingEntry = await read(doc(paths.adminLog(step.actor.orgId), step.operationId), tx);
+    if (existingEntry?.actorId === step.actor.id) return;
+    if (existingEntry) refuse('invalidInput', { field: 'operationId' });
 
-    logAdminChanges(step, await work(step, tx), tx);
+    logAdminChanges(step, await applyChanges(step, tx), tx);
   });
 }
 

@@ -1,3 +1,4 @@
+import { setAbsence } from './absence';
 import { setActive, setManager, setRoles } from './members';
 import { renameOrganization, saveCategory } from './settings';
 import { saveWorkflow } from './workflows';
@@ -8,5 +9,6 @@ export const organizationHandlers = {
   setRoles,
   setManager,
   setActive,
+  setAbsence,
   saveWorkflow,
 };

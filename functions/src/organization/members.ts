@@ -10,7 +10,7 @@ import { refuse } from '@/domain/problems';
 
 import type { Call } from '../caller';
 import { doc, read } from '../store';
-import { administer } from './administer';
+import { runAdminCommand } from './administer';
 import { checkAdminRemains, saveMember } from './directory';
 
 export function setRoles({ memberId, roles }: CommandInput<'setRoles'>, call: Call): Promise<void> {
@@ -71,7 +71,7 @@ function administerMember(
   memberId: string,
   work: (member: Member, tx: Transaction) => Promise<AdminChange[]>,
 ): Promise<void> {
-  return administer(call, async ({ actor }, tx) => {
+  return runAdminCommand(call, async ({ actor }, tx) => {
     const member =
       (await read(doc(paths.members(actor.orgId), memberId), tx)) ?? refuse('notFound');
     if (member.leftAt !== null) refuse('memberGone');

@@ -8,14 +8,14 @@ import { refuse } from '@/domain/problems';
 
 import type { Call } from '../caller';
 import { doc, readExisting, readMany } from '../store';
-import { administer } from './administer';
+import { runAdminCommand } from './administer';
 import { makeReviewers } from './members';
 
 export function saveWorkflow(
   { requestType, version, stages }: CommandInput<'saveWorkflow'>,
   call: Call,
 ): Promise<void> {
-  return administer(call, async ({ actor: { orgId }, now }, tx) => {
+  return runAdminCommand(call, async ({ actor: { orgId }, now }, tx) => {
     const [{ currency }, current] = await Promise.all([
       readExisting(doc(paths.organizations(), orgId), tx),
       readExisting(doc(paths.workflows(orgId), requestType), tx),

@@ -4,48 +4,72 @@ import { refuse } from '@/domain/problems';
 import type { Change } from '@/domain/requests/log';
 import { checkFresh, mayRead, type Seen } from '@/domain/requests/permissions';
 import type { StoredRequest, SubmittedRequest } from '@/domain/requests/request';
-import { route } from '@/domain/requests/routing';
+import { needsRouting, routeChange } from '@/domain/requests/routing';
+import { loadRoutingMembers } from '@/domain/requests/routing-members';
 import type { Step } from '@/domain/step';
 
+import { getMailBatch } from '../activity/write-activity';
 import { type Call, stepOf } from '../caller';
-import { candidatesFor } from './candidates';
-import { commitChange, glimpse, transactUntilFirst } from './commit';
+import { commitChange, readRequestVersionAndEvent, transactUntilFirst } from './commit';
+import { createMemberSource } from './member-source';
 
-type Decide<Request> = (request: Request, step: Step, tx: Transaction) => Change | Promise<Change>;
+export type ComputeChange<Request> = (
+  request: Request,
+  step: Step,
+  tx: Transaction,
+) => Change | Promise<Change>;
 
 /**
- * The path of every command on a request. It checks "may read", then "is a repeat", and leaves
- * "is stale" and "may act" to `decide`, in that order, so a race's loser is told that they lost.
+ * Runs a command on one request. Checks read access, then idempotency. `computeChange` checks the
+ * revision before permissions, so the loser of a race gets `alreadyUpdated`, not `notAllowed`.
  */
 export function changeRequest(
   call: Call,
   requestId: string,
-  decide: Decide<StoredRequest | null>,
+  computeChange: ComputeChange<StoredRequest | null>,
 ): Promise<void> {
   const orgId = call.orgId ?? refuse('notMember');
   return transactUntilFirst(async (tx) => {
     const [step, before] = await Promise.all([
       stepOf(call, tx),
-      glimpse(orgId, requestId, call.operationId),
+      readRequestVersionAndEvent(orgId, requestId, call.operationId),
     ]);
     if (before.request && !mayRead(step.actor, before.request)) refuse('notFound');
-    if (before.earlierEvent?.actorId === step.actor.id) return;
-    if (before.earlierEvent) refuse('invalidInput', { field: 'operationId' });
+    if (before.existingEvent?.actorId === step.actor.id) return;
+    if (before.existingEvent) refuse('invalidInput', { field: 'operationId' });
 
-    const change = await decide(before.request, step, tx);
-    commitChange(tx, before, route(change, await candidatesFor(change.request, [step.actor], tx)));
+    let change = await computeChange(before.request, step, tx);
+    if (needsRouting(before.request, change)) {
+      const members = await loadRoutingMembers(change.request, createMemberSource(orgId, tx), {
+        loadedMembers: [step.actor],
+        now: step.now,
+      });
+      change = routeChange(change, members);
+    }
+    commitChange(tx, before, change, getMailBatch(call, orgId));
   });
 }
 
-/** Changes a submitted request, provided that it is still as the caller saw it. */
-export function changeSeenRequest(
+/** Changes a submitted request at any revision. */
+export function changeSubmittedRequest(
   call: Call,
-  seen: Seen,
-  decide: Decide<SubmittedRequest>,
+  requestId: string,
+  computeChange: ComputeChange<SubmittedRequest>,
 ): Promise<void> {
-  return changeRequest(call, seen.requestId, (request, step, tx) => {
+  return changeRequest(call, requestId, (request, step, tx) => {
     if (!request || request.status === 'draft') refuse('notFound');
-    checkFresh(request, seen);
-    return decide(request, step, tx);
+    return computeChange(request, step, tx);
+  });
+}
+
+/** Changes a submitted request only if it has the `expected` revision and stage index. */
+export function changeRequestAtRevision(
+  call: Call,
+  expected: Seen,
+  computeChange: ComputeChange<SubmittedRequest>,
+): Promise<void> {
+  return changeSubmittedRequest(call, expected.requestId, (request, step, tx) => {
+    checkFresh(request, expected);
+    return computeChange(request, step, tx);
   });
 }

@@ -1,12 +1,14 @@
 import { FieldValue, GrpcStatus, type Timestamp, type Transaction } from 'firebase-admin/firestore';
 
+import { listActivityEntries } from '@/domain/activity/activity';
+import { computeTotalsDelta } from '@/domain/contributions';
 import { fromStored, toStored } from '@/domain/instants';
 import { type Path, paths } from '@/domain/paths';
 import { refuse } from '@/domain/problems';
-import type { Change, LogEvent } from '@/domain/requests/log';
-import type { StoredRequest } from '@/domain/requests/request';
-import { totalsDelta } from '@/domain/totals';
+import type { LogEvent, RequestUpdate } from '@/domain/requests/log';
+import type { StoredRequest, SubmittedRequest } from '@/domain/requests/request';
 
+import { type MailBatch, writeActivity } from '../activity/write-activity';
 import { db, doc } from '../store';
 import { addToTotals } from './totals';
 
@@ -32,19 +34,26 @@ export async function transactUntilFirst(work: (tx: Transaction) => Promise<void
   refuse('alreadyUpdated');
 }
 
-export interface Glimpse {
+/** A request as read without a lock. `updateTime` is the precondition for writing it. */
+export interface RequestVersion {
   request: StoredRequest | null;
   updateTime: Timestamp | undefined;
-  /** Present when this operation has run before. */
-  earlierEvent: LogEvent | null;
 }
 
-/** Reads a request and an operation's event as of one moment, taking no lock. */
-export async function glimpse(
+export async function readRequestVersion(
+  orgId: string,
+  requestId: string,
+): Promise<RequestVersion> {
+  const snapshot = await doc(paths.requests(orgId), requestId).get();
+  return { request: snapshot.data() ?? null, updateTime: snapshot.updateTime };
+}
+
+/** Reads both from one snapshot. `existingEvent` is non-null if `operationId` has already run. */
+export async function readRequestVersionAndEvent(
   orgId: string,
   requestId: string,
   operationId: string,
-): Promise<Glimpse> {
+): Promise<RequestVersion & { existingEvent: LogEvent | null }> {
   const snapshots = await db.getAll(
     db.collection(paths.requests(orgId)).doc(requestId),
     db.collection(paths.logEvents(orgId, requestId)).doc(operationId),
@@ -53,35 +62,47 @@ export async function glimpse(
   return {
     request: request ? fromStored(request) : null,
     updateTime: snapshots[0]?.updateTime,
-    earlierEvent: event ? fromStored(event) : null,
+    existingEvent: event ? fromStored(event) : null,
   };
 }
 
 const references = (orgId: string): Path<{ requestId: string }> =>
   `organizations/${orgId}/references`;
 
-/** Writes all that follows from a change: the request, its event, the totals and the rest. */
+/** Writes the request, its log event, payout, totals and notifications in `tx`. */
 export function commitChange(
   tx: Transaction,
-  before: Glimpse,
-  { request, event, payout }: Change,
+  before: RequestVersion,
+  change: RequestUpdate,
+  mailBatch: MailBatch,
 ): void {
-  const { orgId, id } = request;
-  const ref = db.collection(paths.requests(orgId)).doc(id);
-  if (before.updateTime) {
-    const draftOnly = Object.keys(before.request ?? {}).filter((key) => !(key in request));
-    const dropped = Object.fromEntries(draftOnly.map((key) => [key, FieldValue.delete()]));
-    tx.update(ref, { ...dropped, ...toStored(request) }, { lastUpdateTime: before.updateTime });
-  } else {
-    tx.create(ref, toStored(request));
-  }
-  tx.create(doc(paths.logEvents(orgId, id), event.id), event);
-  addToTotals(tx, orgId, totalsDelta(before.request, request));
+  const { request, event, payout } = change;
+  const { orgId } = request;
+  writeRequest(tx, before, request);
+  if (event) writeEvent(tx, event);
+  if (payout) tx.create(doc(paths.payouts(orgId), payout.id), payout);
+  addToTotals(tx, orgId, computeTotalsDelta(before.request, request));
+  writeActivity(tx, listActivityEntries(before.request, change, mailBatch.now), mailBatch);
+}
 
-  if (event.action === 'submitted')
-    tx.create(doc(references(orgId), request.reference), { requestId: id });
-  for (const file of event.snapshot?.files ?? []) {
-    tx.update(doc(paths.attachments(orgId, id), file.id), { sealed: true });
+function writeRequest(tx: Transaction, before: RequestVersion, request: SubmittedRequest): void {
+  const ref = db.collection(paths.requests(request.orgId)).doc(request.id);
+  if (!before.updateTime) {
+    tx.create(ref, toStored(request));
+    return;
   }
-  if (payout) tx.create(doc(paths.payouts(orgId), id), payout);
+  const draftOnlyKeys = Object.keys(before.request ?? {}).filter((key) => !(key in request));
+  const deletions = Object.fromEntries(draftOnlyKeys.map((key) => [key, FieldValue.delete()]));
+  tx.update(ref, { ...deletions, ...toStored(request) }, { lastUpdateTime: before.updateTime });
+}
+
+function writeEvent(tx: Transaction, event: LogEvent): void {
+  const { orgId, requestId } = event;
+  tx.create(doc(paths.logEvents(orgId, requestId), event.id), event);
+  if (event.action === 'submitted') {
+    tx.create(doc(references(orgId), event.requestReference), { requestId });
+  }
+  for (const file of event.snapshot?.files ?? []) {
+    tx.update(doc(paths.attachments(orgId, requestId), file.id), { sealed: true });
+  }
 }

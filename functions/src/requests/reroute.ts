@@ -5,64 +5,83 @@ import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { sameItems } from '@/domain/ids';
 import { fromStored } from '@/domain/instants';
+import { isSameAbsence } from '@/domain/organization/absence';
 import { isReviewer, type Member } from '@/domain/organization/member';
 import { paths } from '@/domain/paths';
-import { reroute } from '@/domain/requests/routing';
+import { rerouteRequest } from '@/domain/requests/routing';
+import { loadRoutingMembers } from '@/domain/requests/routing-members';
 
-import { db } from '../store';
-import { candidatesFor } from './candidates';
-import { commitChange, glimpse, transactUntilFirst } from './commit';
+import { type MailBatch, queueDeferredMail } from '../activity/write-activity';
+import { collection, db, find } from '../store';
+import { commitChange, readRequestVersion, transactUntilFirst } from './commit';
+import { createMemberSource } from './member-source';
 
 const PAGE_SIZE = 20;
 
 /**
- * Each request is judged by today's members, not by this event, so a late, repeated or
- * interrupted delivery does no harm.
+ * Routing is computed from the current member documents, not from the event's data, so a late,
+ * duplicate or interrupted delivery is safe.
  */
 export const rerouteRequests = onDocumentWritten(
   { document: 'organizations/{orgId}/members/{memberId}', retry: true, timeoutSeconds: 540 },
-  async ({ data }) => {
+  async ({ id, data }) => {
     const [before, after] = [data?.before.data(), data?.after.data()].map(
       (stored) => stored && fromStored<Member>(stored),
     );
     if (!after) return;
-    for (const query of affectedRequests(before, after)) await rerouteAll(after.orgId, query);
+    const mailBatch = { id, orgId: after.orgId, now: Date.now(), isDeferred: true };
+    for (const query of await listAffectedQueries(before, after)) {
+      await rerouteQueryResults(query, mailBatch);
+    }
+    await queueDeferredMail(mailBatch);
   },
 );
 
-function affectedRequests(before: Member | undefined, after: Member): Query[] {
-  const requests = db.collection(paths.requests(after.orgId));
-  const pending = requests.where('status', '==', 'pending');
-  const standingChanged = before?.active !== after.active || !sameItems(before.roles, after.roles);
+/** Returns queries for the requests whose routing may depend on this change to a member. */
+async function listAffectedQueries(before: Member | undefined, after: Member): Promise<Query[]> {
+  const pending = db.collection(paths.requests(after.orgId)).where('status', '==', 'pending');
+  const queryInbox = ({ id }: Member): Query => pending.where('inboxIds', 'array-contains', id);
+  const hasAccessChanged = before?.active !== after.active || !sameItems(before.roles, after.roles);
 
   const queries: Query[] = [];
-  if (standingChanged && isReviewer(after))
+  if (hasAccessChanged && isReviewer(after)) {
     queries.push(pending.where('currentApproverIds', '==', []));
-  if (before && isReviewer(before) && !isReviewer(after)) {
-    queries.push(requests.where('currentApproverIds', 'array-contains', after.id));
   }
-  if (before && before.managerId !== after.managerId)
+  if (!before) return queries;
+
+  if ((isReviewer(before) && !isReviewer(after)) || !isSameAbsence(before.absence, after.absence)) {
+    queries.push(queryInbox(after));
+  }
+  if (!isReviewer(before) && isReviewer(after)) {
+    const members = collection(paths.members(after.orgId));
+    const delegators = await find(members.where('absence.delegateId', '==', after.id));
+    queries.push(...delegators.map(queryInbox));
+  }
+  if (before.managerId !== after.managerId) {
     queries.push(pending.where('submitterId', '==', after.id));
+  }
   return queries;
 }
 
-async function rerouteAll(orgId: string, query: Query): Promise<void> {
-  const pages = query.select().limit(PAGE_SIZE);
-  for (
-    let page = await pages.get();
-    !page.empty;
-    page = await pages.startAfter(page.docs.at(-1)).get()
-  ) {
-    await Promise.all(page.docs.map(({ id }) => rerouteOne(orgId, id)));
+async function rerouteQueryResults(query: Query, mailBatch: MailBatch): Promise<void> {
+  const pageQuery = query.select().limit(PAGE_SIZE);
+  let page = await pageQuery.get();
+  while (!page.empty) {
+    await Promise.all(page.docs.map(({ id }) => rerouteById(id, mailBatch)));
+    page = await pageQuery.startAfter(page.docs.at(-1)).get();
   }
 }
 
-function rerouteOne(orgId: string, requestId: string): Promise<void> {
-  const cause = { actor: null, operationId: randomUUID(), now: Date.now() };
+function rerouteById(requestId: string, mailBatch: MailBatch): Promise<void> {
+  const { orgId } = mailBatch;
+  const now = Date.now();
   return transactUntilFirst(async (tx) => {
-    const before = await glimpse(orgId, requestId, cause.operationId);
+    const before = await readRequestVersion(orgId, requestId);
     if (before.request?.status !== 'pending') return;
-    const change = reroute(before.request, await candidatesFor(before.request, [], tx), cause);
-    if (change) commitChange(tx, before, change);
+    const source = createMemberSource(orgId, tx);
+    const members = await loadRoutingMembers(before.request, source, { loadedMembers: [], now });
+    const cause = { actor: null, operationId: randomUUID(), now };
+    const change = rerouteRequest(before.request, members, cause);
+    if (change) commitChange(tx, before, change, mailBatch);
   });
 }

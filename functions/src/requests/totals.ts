@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { paths } from '@/domain/paths';
-import { shardCount, tallyOf, type Totals } from '@/domain/totals';
+import { getShardCount, tallyOf, type Totals } from '@/domain/totals';
 
 import { doc } from '../store';
 
@@ -15,7 +15,7 @@ export function addToTotals(tx: Transaction, orgId: string, delta: Totals): void
       return [key, { count: FieldValue.increment(count), sum: FieldValue.increment(sum) }];
     });
     tx.set(
-      doc(paths.totals(orgId), `${bucket}-${randomInt(shardCount(bucket))}`),
+      doc(paths.totals(orgId), `${bucket}-${randomInt(getShardCount(bucket))}`),
       { bucket, tallies: Object.fromEntries(increments) },
       { merge: true },
     );
