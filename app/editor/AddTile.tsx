@@ -5,7 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard } from 'react-native';
+import { ActivityIndicator, Keyboard, Platform } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,7 +32,7 @@ export function AddTile({ label, alone, busy, onChoose }: Props): ReactElement {
   const { showActionSheetWithOptions } = useActionSheet();
   const { ink } = palette.tones.gold;
 
-  function ask(): void {
+  function showSourceSheet(): void {
     Keyboard.dismiss();
     showActionSheetWithOptions(
       {
@@ -44,7 +44,8 @@ export function AddTile({ label, alone, busy, onChoose }: Props): ReactElement {
         userInterfaceStyle: palette.scheme,
         textStyle: { color: palette.text },
         containerStyle: { ...styles.sheet, paddingBottom: bottom + space.sm },
-        autoFocus: true,
+        // `autoFocus` calls `findNodeHandle`, which throws in react-native-web.
+        autoFocus: Platform.OS !== 'web',
       },
       (index = SOURCES.length) => {
         const source = SOURCES[index];
@@ -59,7 +60,7 @@ export function AddTile({ label, alone, busy, onChoose }: Props): ReactElement {
       role="button"
       aria-busy={busy}
       disabled={busy}
-      onPress={ask}
+      onPress={showSourceSheet}
       style={[styles.tile, alone && styles.alone]}
     >
       <>
