@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type Day, utcOffsetSchema } from '../days';
+import { type Day, HOUR_MS, utcOffsetSchema } from '../days';
 
 /** The fields read from one file. A field is null unless the receipt shows it clearly. */
 export interface ReceiptReading {
@@ -14,6 +14,9 @@ export interface ReceiptReading {
 }
 
 export const MAX_MERCHANT_LENGTH = 80;
+
+/** Applies per person. */
+export const READING_RATE_LIMIT = { name: 'readReceipt', max: 120, windowMs: HOUR_MS };
 
 /** The input of the `readReceipt` callable, which returns a `ReceiptReading`. */
 export const readReceiptInputSchema = z.strictObject({

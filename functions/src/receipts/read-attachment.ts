@@ -1,19 +1,16 @@
-import { HOUR_MS } from '@/domain/days';
 import type { FileAddress } from '@/domain/files/attachment';
 import type { Member } from '@/domain/organization/member';
 import { paths } from '@/domain/paths';
 import { refuse } from '@/domain/problems';
 import type { ReadingContext } from '@/domain/receipts/context';
 import { parseReceipt } from '@/domain/receipts/parse-receipt';
-import type { ReceiptReading } from '@/domain/receipts/reading';
+import { READING_RATE_LIMIT, type ReceiptReading } from '@/domain/receipts/reading';
 
 import { readBytes } from '../media/chunks';
 import { recordsOf, requireReadableFile } from '../media/records';
-import { type RateLimit, readQuota } from '../rate-limit';
+import { readQuota } from '../rate-limit';
 import { db, doc, read, readExisting } from '../store';
 import { extractText } from './extract-text';
-
-export const READING_RATE_LIMIT: RateLimit = { name: 'readReceipt', max: 120, windowMs: HOUR_MS };
 
 /** Returns the attachment's stored reading, first computing and storing it if there is none. */
 export async function readAttachment(
