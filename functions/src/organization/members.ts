@@ -27,7 +27,7 @@ export function setManager(
 ): Promise<void> {
   return administerMember(call, memberId, async (member, tx) => {
     if (member.managerId === managerId) return [];
-    const chain = await chainOfCommand(member.orgId, managerId, tx);
+    const chain = await readManagerChain(member.orgId, managerId, tx);
     if (managerId) checkManager(memberId, chain);
 
     saveMember({ ...member, managerId }, tx);
@@ -79,11 +79,12 @@ function administerMember(
   });
 }
 
-async function chainOfCommand(
+/** Returns the member `memberId`, then their manager, and so on. */
+export async function readManagerChain(
   orgId: string,
   memberId: string | null,
   tx: Transaction,
 ): Promise<Member[]> {
   const member = memberId ? await read(doc(paths.members(orgId), memberId), tx) : null;
-  return member ? [member, ...(await chainOfCommand(orgId, member.managerId, tx))] : [];
+  return member ? [member, ...(await readManagerChain(orgId, member.managerId, tx))] : [];
 }
