@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchDeferred } from '@/components/deferred';
+import { FocusRing } from '@/components/ui/FocusRing';
 import { Overlays } from '@/components/ui/Overlays';
 import { useServices } from '@/contexts/services';
 import { useNavigationTheme } from '@/contexts/theme';
@@ -45,6 +46,7 @@ export function Shell(): ReactElement | null {
         />
       </ActionSheetProvider>
       <Overlays />
+      <FocusRing />
     </>
   );
 }

@@ -15,3 +15,18 @@ export const CONTROL_HEIGHT = 48;
 
 /** Keeps content to a readable, centred column on wide windows. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
+
+/** Replaces `column` for content that is laid out in several columns. */
+export const wideColumn = { ...column, maxWidth: 1280 } as const;
+
+/** Minimum widths, in points, at which the layout changes. */
+export const breakpoints = {
+  /** Window width from which a compact side bar replaces the tab bar. */
+  sideBar: 768,
+  /** Window width from which the side bar has its labels beside its icons. */
+  expandedSideBar: 1200,
+  /** Pane width from which a list is shown beside its detail. */
+  splitView: 680,
+  /** Pane width from which a `Screen` shows its `aside`. */
+  aside: 660,
+} as const;

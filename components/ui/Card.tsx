@@ -8,19 +8,23 @@ import { themedStyles } from '@/contexts/theme';
 interface Props {
   /** Makes the whole card one button, named by its text. */
   onPress?(): void;
+  /** Marks a pressable card as the one whose detail is open beside the list. */
+  selected?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ onPress, style, children }: Props): ReactElement {
+export function Card({ onPress, selected = false, style, children }: Props): ReactElement {
   const styles = useStyles();
   if (!onPress) return <View style={[styles.card, style]}>{children}</View>;
   return (
     <TouchableRipple
       borderless
       role="button"
+      aria-current={selected || undefined}
+      accessibilityState={{ selected }}
       onPress={() => onPress()}
-      style={[styles.card, style]}
+      style={[styles.card, selected && styles.selected, style]}
     >
       <>{children}</>
     </TouchableRipple>
@@ -37,4 +41,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: shadow.card,
   },
+  selected: { borderColor: palette.accent, boxShadow: `0 0 0 1.5px ${palette.accent}` },
 }));

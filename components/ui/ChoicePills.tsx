@@ -74,8 +74,9 @@ export function ChoicePills<T extends string>({
 
 const useStyles = themedStyles((palette) => ({
   // Runs under the padding of the screen or card, so that pills scroll to its very edge.
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  pills: { gap: space.sm, paddingHorizontal: space.lg },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
+  // The vertical padding keeps the focus ring inside the scroll view's clipping area.
+  pills: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
   pill: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
@@ -84,7 +85,6 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
-    outlineOffset: -2,
   },
   chosen: { borderColor: palette.text, backgroundColor: palette.text },
   chosenLabel: { color: palette.card },

@@ -2,9 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { column, space } from '@/constants/layout';
+import { space } from '@/constants/layout';
 import type { LivePage } from '@/lib/api/live';
 
+import { ContentColumnContext } from './content-column';
 import { QueryState } from './QueryState';
 import { BottomClearance } from './Screen';
 import { Skeleton } from './Skeleton';
@@ -21,37 +22,40 @@ interface Props<T> {
 /** A paged list that fills a `Screen` with `scroll={false}`. */
 export function LiveList<T>({ query, keyOf, renderItem, header, empty }: Props<T>): ReactElement {
   const clearance = useContext(BottomClearance);
+  const blockStyle = [useContext(ContentColumnContext), styles.block];
   const rows = query.error ? [] : (query.data ?? []);
-  const continues = query.hasMore && rows.length > 0;
+  const hasNextPage = query.hasMore && rows.length > 0;
   return (
     <FlashList
       tabIndex={0}
       data={rows}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.block}>{renderItem(item)}</View>}
-      ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
+      renderItem={({ item }) => <View style={blockStyle}>{renderItem(item)}</View>}
+      ListHeaderComponent={header ? <View style={blockStyle}>{header}</View> : null}
       ListEmptyComponent={
-        <View style={styles.block}>
+        <View style={blockStyle}>
           <QueryState query={query}>{() => empty}</QueryState>
         </View>
       }
       ListFooterComponent={
-        continues ? (
-          <View style={styles.block}>
+        hasNextPage ? (
+          <View style={blockStyle}>
             <Skeleton rows={1} />
           </View>
         ) : null
       }
-      onEndReached={continues ? query.loadMore : undefined}
+      onEndReached={hasNextPage ? query.loadMore : undefined}
       onEndReachedThreshold={0.5}
       // A row that arrives at the top must come into view, not be scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      style={styles.list}
       contentContainerStyle={{ paddingTop: space.lg, paddingBottom: clearance }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  block: { ...column, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
+  list: { outlineOffset: -2 },
+  block: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

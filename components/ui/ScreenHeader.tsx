@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { column, space } from '@/constants/layout';
+import { space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 
+import { ContentColumnContext } from './content-column';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
@@ -32,14 +33,15 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const contentColumn = useContext(ContentColumnContext);
   return (
     <View style={[styles.header, { paddingTop: top }]}>
-      <Row gap="md" style={styles.content}>
+      <Row gap="md" style={[contentColumn, styles.content]}>
         {onBack && (
           <IconButton icon={ChevronLeft} tone="grey" label={t('common.back')} onPress={onBack} />
         )}
         {icon && <IconTile icon={icon} />}
-        <View style={styles.words}>
+        <View style={styles.titles}>
           <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
             {title}
           </Text>
@@ -57,6 +59,6 @@ export function ScreenHeader({
 
 const useStyles = themedStyles((palette) => ({
   header: { borderBottomWidth: 1, borderColor: palette.hairline, backgroundColor: palette.card },
-  content: { ...column, minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  words: { flex: 1 },
+  content: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  titles: { flex: 1 },
 }));

@@ -1,4 +1,10 @@
-import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  getFocusedRouteNameFromRoute,
+  type NavigationState,
+  StackActions,
+  type StaticParamList,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { holds } from '@/domain/organization/member';
@@ -10,10 +16,27 @@ import { editorScreens } from './editor/screens';
 import { inviteScreens } from './invites/screens';
 import { requestScreens } from './requests/screens';
 import { settingsScreens } from './settings/screens';
-import { Tabs } from './Tabs';
+import { SideBarLayout } from './tabs/SideBarLayout';
+import { Tabs } from './tabs/Tabs';
+
+const SETTINGS_ROUTES = Object.keys({ ...settingsScreens, ...adminScreens, ...inviteScreens });
+
+/** Returns the tab that the stack's screens open from, also when a link opened them directly. */
+function getActiveTab({ routes: [tabsRoute, firstPushedRoute] }: NavigationState): string {
+  if (firstPushedRoute && SETTINGS_ROUTES.includes(firstPushedRoute.name)) return 'Settings';
+  return (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Home';
+}
 
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  layout: ({ state, navigation, children }) => (
+    <SideBarLayout
+      activeTab={getActiveTab(state)}
+      onSelect={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
+    >
+      {children}
+    </SideBarLayout>
+  ),
   // A link opened while signed out is followed once its screen exists.
   UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
   groups: {

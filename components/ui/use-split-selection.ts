@@ -1,0 +1,67 @@
+import {
+  type NavigationProp,
+  type RouteProp,
+  useIsFocused,
+  useNavigation,
+  usePreventRemoveContext,
+  useRoute,
+} from '@react-navigation/native';
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { confirmDiscard } from '@/lib/stores/confirm';
+
+import { useIsSplit } from './SplitView';
+
+type Routes = Record<string, { selected?: string } | undefined>;
+
+interface SplitSelection {
+  isSplit: boolean;
+  selectedId: string | undefined;
+  /** Asks for confirmation first if the current detail has an active `useLeaveGuard`. */
+  selectItem(id: string | undefined): Promise<void>;
+  /** Clears the selection without confirmation. */
+  clearSelection(): void;
+}
+
+/** The selection of a `SplitView`, stored in the route's `selected` param to survive a reload. */
+export function useSplitSelection(): SplitSelection {
+  const navigation = useNavigation<NavigationProp<Routes>>();
+  const route = useRoute<RouteProp<Routes>>();
+  const { preventedRoutes } = usePreventRemoveContext();
+  const selectedId = route.params?.selected || undefined;
+
+  async function selectItem(id: string | undefined): Promise<void> {
+    if (id === selectedId) return;
+    const hasUnsavedEdits = preventedRoutes[route.key]?.preventRemove;
+    if (!hasUnsavedEdits || (await confirmDiscard())) navigation.setParams({ selected: id });
+  }
+
+  return {
+    isSplit: useIsSplit(),
+    selectedId,
+    selectItem,
+    clearSelection: () => navigation.setParams({ selected: undefined }),
+  };
+}
+
+/**
+ * Returns the `onBack` of a detail that covers its list, and binds it to Android's back button.
+ * Returns undefined while the list is visible.
+ */
+export function useDetailBack(): (() => void) | undefined {
+  const { isSplit, selectedId, selectItem } = useSplitSelection();
+  const isFocused = useIsFocused();
+  const coversList = !isSplit && selectedId !== undefined;
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !coversList || !isFocused) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      void selectItem(undefined);
+      return true;
+    });
+    return () => subscription.remove();
+  });
+
+  return coversList ? () => void selectItem(undefined) : undefined;
+}
