@@ -2,6 +2,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MemberPicker } from '@/components/MemberPicker';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListRow, type RowContent, RowGroup } from '@/components/ui/ListRow';
@@ -10,7 +11,6 @@ import { QueryState } from '@/components/ui/QueryState';
 import { isReviewer, type Member } from '@/domain/organization/member';
 import { useMemberById } from '@/lib/api/members';
 
-import { MemberPicker } from '../MemberPicker';
 import { PromotionNotice } from '../PromotionNotice';
 
 interface Props {

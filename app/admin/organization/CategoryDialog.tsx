@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormDialog } from '@/components/FormDialog';
 import { RowGroup } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
@@ -9,8 +10,6 @@ import { type Category, categorySchema } from '@/domain/organization/organizatio
 import { useCommand } from '@/lib/api/commands';
 import { submitForm, useCheckedForm } from '@/lib/hooks/use-checked-form';
 import { toast } from '@/lib/stores/toast';
-
-import { FormDialog } from '../FormDialog';
 
 interface Props {
   /** One without a name is new. */

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormDialog } from '@/components/FormDialog';
 import { TextField } from '@/components/ui/TextField';
 import { organizationCommands } from '@/domain/organization/commands';
 import { useCommand } from '@/lib/api/commands';
 import { submitForm, useCheckedForm } from '@/lib/hooks/use-checked-form';
 import { useOrganization } from '@/lib/stores/session';
 import { toast } from '@/lib/stores/toast';
-
-import { FormDialog } from '../FormDialog';
 
 export function RenameDialog({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormDialog } from '@/components/FormDialog';
 import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
 import { ChoicePills } from '@/components/ui/ChoicePills';
@@ -15,7 +16,6 @@ import { submitForm, useCheckedForm } from '@/lib/hooks/use-checked-form';
 import { deviceLocale } from '@/lib/locale';
 import { useOrganization } from '@/lib/stores/session';
 
-import { FormDialog } from '../FormDialog';
 import { StageMembers } from './StageMembers';
 
 export interface StageTask {

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MemberPicker } from '@/components/MemberPicker';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,7 +13,6 @@ import { Titles } from '@/components/ui/Titles';
 import { MAX_STAGE_APPROVERS } from '@/domain/organization/workflow';
 import { useMemberById } from '@/lib/api/members';
 
-import { MemberPicker } from '../MemberPicker';
 import { PromotionNotice } from '../PromotionNotice';
 
 interface Props {

@@ -13,8 +13,10 @@ import { useMemberPage } from '@/lib/api/members';
 
 interface Props {
   title: string;
-  /** Who is not on offer. */
+  /** Ids of members to exclude. */
   exceptIds: string[];
+  /** Also excludes the members for whom this returns false. */
+  isOffered?(member: Member): boolean;
   onChoose(memberId: string): void;
   onClose(): void;
   /** Another button, beside Cancel. */
@@ -22,13 +24,22 @@ interface Props {
 }
 
 /** Finds one active member, in an organization of any size. */
-export function MemberPicker({ title, exceptIds, onChoose, onClose, action }: Props): ReactElement {
+export function MemberPicker({
+  title,
+  exceptIds,
+  isOffered,
+  onChoose,
+  onClose,
+  action,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const page = useMemberPage('active', search);
 
-  function choices(members: Member[]): ReactElement {
-    const offered = members.filter(({ id, active }) => active && !exceptIds.includes(id));
+  function renderChoices(members: Member[]): ReactElement {
+    const offered = members.filter(
+      (member) => member.active && !exceptIds.includes(member.id) && (isOffered?.(member) ?? true),
+    );
     if (offered.length === 0) return <Notice message={t('admin.picker.nobody')} />;
     return (
       <RowGroup>
@@ -58,7 +69,7 @@ export function MemberPicker({ title, exceptIds, onChoose, onClose, action }: Pr
       }
     >
       <SearchField label={t('admin.members.search')} value={search} onChange={setSearch} />
-      <QueryState query={page}>{choices}</QueryState>
+      <QueryState query={page}>{renderChoices}</QueryState>
       {page.hasMore && (
         <Button variant="link" label={t('admin.picker.more')} onPress={page.loadMore} />
       )}
