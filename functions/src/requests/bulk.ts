@@ -10,14 +10,13 @@ import { type Call, requireMember } from '../caller';
 import { handlePay } from './pay';
 import { handleApprove } from './review';
 
+// Each request has its own transaction. All use `call.operationId`, so a retry skips those that
+// have already committed.
+
 const MAX_CONCURRENT_TRANSACTIONS = 25;
 
-/** One request's transaction. Tasks with the same `sequenceKey` run in order, not concurrently. */
-interface Task {
-  requestId: string;
-  sequenceKey: string;
-  run(call: Call): Promise<void>;
-}
+type Failures = BulkResult['failures'];
+type PayoutItem = CommandInput<'payMany'>['requests'][number];
 
 export async function handleApproveMany(
   { requests }: CommandInput<'approveMany'>,
@@ -26,12 +25,13 @@ export async function handleApproveMany(
   const actor = await requireMember(call.caller, call.orgId);
   if (!isReviewer(actor)) refuse('notAllowed');
 
-  const tasks = requests.map((expected): Task => ({
-    requestId: expected.requestId,
-    sequenceKey: expected.requestId,
-    run: (bulkCall) => handleApprove(expected, bulkCall),
-  }));
-  return runBulkCommand(call, actor.orgId, tasks);
+  const bulkCall = { ...call, defersMail: true };
+  const failures = await runSequences(
+    groupItems(requests, ({ requestId }) => requestId),
+    (item) => handleApprove(item, bulkCall),
+  );
+  await queueDeferredMail(getMailBatch(bulkCall, actor.orgId));
+  return { failures };
 }
 
 export async function handlePayMany(
@@ -42,38 +42,42 @@ export async function handlePayMany(
   if (!holds(actor, 'finance')) refuse('notAllowed');
   refuseIfAny(listPayoutDetailProblems(details, call.today));
 
-  const tasks = requests.map(({ amountMinor, offset, ...expected }): Task => ({
-    requestId: expected.requestId,
-    // Each offset depends on the balance that the previous one leaves.
-    sequenceKey: offset?.advanceId ?? expected.requestId,
-    run: (bulkCall) =>
-      handlePay({ ...expected, payment: { ...details, amountMinor, offset } }, bulkCall),
-  }));
-  return runBulkCommand(call, actor.orgId, tasks);
-}
-
-/** Every task uses `call.operationId`, so a retry skips those that have already committed. */
-async function runBulkCommand(call: Call, orgId: string, tasks: Task[]): Promise<BulkResult> {
   const bulkCall = { ...call, defersMail: true };
-  const sequences = groupItems(tasks, ({ sequenceKey }) => sequenceKey);
-  const failures: BulkResult['failures'] = [];
-  for (const batch of splitIntoBatches(sequences, MAX_CONCURRENT_TRANSACTIONS)) {
-    const results = await Promise.all(batch.map((sequence) => runSequence(sequence, bulkCall)));
-    failures.push(...results.flat());
+  function payItem({ amountMinor, offset, ...expected }: PayoutItem): Promise<void> {
+    return handlePay({ ...expected, payment: { ...details, amountMinor, offset } }, bulkCall);
   }
-  await queueDeferredMail(getMailBatch(bulkCall, orgId));
+
+  // An offset depends on the balance that the previous one leaves, and a request may have no offset
+  // only because the others settle its advance. So offsets run first, in order for each advance.
+  const withOffset = requests.filter(({ offset }) => offset !== null);
+  const withoutOffset = requests.filter(({ offset }) => offset === null);
+  const failures: Failures = [];
+  for (const items of [withOffset, withoutOffset]) {
+    const sequences = groupItems(items, ({ offset, requestId }) => offset?.advanceId ?? requestId);
+    failures.push(...(await runSequences(sequences, payItem)));
+  }
+  await queueDeferredMail(getMailBatch(bulkCall, actor.orgId));
   return { failures };
 }
 
-async function runSequence(tasks: Task[], call: Call): Promise<BulkResult['failures']> {
-  const failures: BulkResult['failures'] = [];
-  for (const { requestId, run } of tasks) {
-    try {
-      await run(call);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      failures.push({ requestId, problems: error.problems });
+/** Runs `sequences` concurrently, and the items of each sequence in order. */
+async function runSequences<Item extends { requestId: string }>(
+  sequences: Item[][],
+  runItem: (item: Item) => Promise<void>,
+): Promise<Failures> {
+  const failures: Failures = [];
+  async function runSequence(items: Item[]): Promise<void> {
+    for (const item of items) {
+      try {
+        await runItem(item);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        failures.push({ requestId: item.requestId, problems: error.problems });
+      }
     }
+  }
+  for (const batch of splitIntoBatches(sequences, MAX_CONCURRENT_TRANSACTIONS)) {
+    await Promise.all(batch.map(runSequence));
   }
   return failures;
 }
