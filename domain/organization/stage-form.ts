@@ -1,53 +1,40 @@
 import * as z from 'zod';
 
-import { amountProblems, parseAmount, typedAmount } from '../money';
 import { problemOf, reportProblems } from '../problems';
+import { formatOptionalAmount, parseOptionalAmount } from './optional-amount';
 import { type StageRule, stageRuleSchema } from './workflow';
 
-/** A stage as an admin types it. An empty `minimum` means that it always applies. */
-export interface TypedStage extends Omit<StageRule, 'minAmountMinor'> {
+/** A blank `minimum` means that the stage applies to every amount. */
+export interface StageFormValues extends Omit<StageRule, 'minAmountMinor'> {
   minimum: string;
 }
 
-export function typedStage(
+export function getStageFormValues(
   { minAmountMinor, ...rule }: StageRule,
   currency: string,
   locale: string,
-): TypedStage {
-  const minimum = minAmountMinor === null ? '' : typedAmount(minAmountMinor, currency, locale);
-  return { ...rule, minimum };
+): StageFormValues {
+  return { ...rule, minimum: formatOptionalAmount(minAmountMinor, { currency, locale }) };
 }
 
-export function stageFormSchema(
+export function createStageFormSchema(
   currency: string,
   locale: string,
-): z.ZodType<StageRule, TypedStage> {
-  return z.custom<TypedStage>().transform(({ minimum, ...typed }, context) => {
-    const minAmountMinor = optionalAmount(minimum, 'minimum', { currency, locale }, context);
-    const rule = stageRuleSchema.safeParse({ ...typed, minAmountMinor });
+): z.ZodType<StageRule, StageFormValues> {
+  return z.custom<StageFormValues>().transform(({ minimum, ...values }, context) => {
+    const minAmountMinor = parseOptionalAmount(minimum, 'minimum', { currency, locale }, context);
+    const rule = stageRuleSchema.safeParse({ ...values, minAmountMinor });
     reportProblems(context, rule.error?.issues.map(problemOf) ?? []);
     return rule.data ?? z.NEVER;
   });
 }
 
-/** The amount that an admin tries a workflow with. */
-export function trialSchema(
+/** Returns the schema of the "Try an amount" form. */
+export function createAmountTrialSchema(
   currency: string,
   locale: string,
 ): z.ZodType<{ amountMinor: number | null }, { amount: string }> {
   return z.object({ amount: z.string() }).transform(({ amount }, context) => ({
-    amountMinor: optionalAmount(amount, 'amount', { currency, locale }, context),
+    amountMinor: parseOptionalAmount(amount, 'amount', { currency, locale }, context),
   }));
-}
-
-function optionalAmount(
-  text: string,
-  field: string,
-  { currency, locale }: { currency: string; locale: string },
-  context: z.RefinementCtx,
-): number | null {
-  if (text.trim() === '') return null;
-  const amount = parseAmount(text, currency, locale);
-  reportProblems(context, amountProblems(amount, currency, field));
-  return amount.ok ? amount.amountMinor : null;
 }

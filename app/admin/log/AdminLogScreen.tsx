@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import GitBranch from 'lucide-react-native/icons/git-branch';
 import Mail from 'lucide-react-native/icons/mail';
 import Network from 'lucide-react-native/icons/network';
@@ -23,8 +24,9 @@ import type { AdminChange, AdminLogEntry } from '@/domain/organization/admin-log
 import { useAdminLog } from '@/lib/api/admin-log';
 import { timeText } from '@/lib/format';
 import { useGoBack } from '@/lib/hooks/use-go-back';
+import { useOrganization } from '@/lib/stores/session';
 
-import { changeLines } from './change-text';
+import { formatChange } from './format-change';
 
 const TILES: Record<AdminChange['kind'], { icon: LucideIcon; tone: Tone }> = {
   organizationCreated: { icon: Building, tone: 'navy' },
@@ -37,6 +39,8 @@ const TILES: Record<AdminChange['kind'], { icon: LucideIcon; tone: Tone }> = {
   memberReactivated: { icon: UserCheck, tone: 'green' },
   memberDeactivated: { icon: UserX, tone: 'red' },
   memberLeft: { icon: UserX, tone: 'grey' },
+  absenceSet: { icon: CalendarOff, tone: 'navy' },
+  absenceCleared: { icon: UserCheck, tone: 'green' },
   inviteCreated: { icon: Mail, tone: 'grey' },
   invitesImported: { icon: Mail, tone: 'grey' },
   inviteRevoked: { icon: Mail, tone: 'red' },
@@ -64,13 +68,14 @@ export function AdminLogScreen(): ReactElement {
 }
 
 function EntryCard({ entry: { changes, actorName, at } }: { entry: AdminLogEntry }): ReactElement {
-  const [first] = changes;
+  const { currency } = useOrganization();
+  const [firstChange] = changes;
   return (
     <Card>
       <Row gap="md">
-        {first && <IconTile {...TILES[first.kind]} />}
+        {firstChange && <IconTile {...TILES[firstChange.kind]} />}
         <Titles
-          title={changes.flatMap(changeLines).join('\n')}
+          title={changes.flatMap((change) => formatChange(change, currency)).join('\n')}
           subtitle={`${actorName} · ${timeText(at)}`}
         />
       </Row>

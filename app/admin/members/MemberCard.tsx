@@ -18,15 +18,17 @@ const ROLE_TONES: Record<Role, Tone> = {
 
 export function MemberCard({
   member,
+  selected,
   onPress,
 }: {
   member: Member;
+  selected?: boolean;
   onPress?(): void;
 }): ReactElement {
   const { t } = useTranslation();
   const { displayName, email, roles, active, leftAt } = member;
   return (
-    <Card onPress={onPress}>
+    <Card selected={selected} onPress={onPress}>
       <Row gap="md">
         <Avatar name={displayName} tone={active ? 'navy' : 'grey'} />
         <Titles title={displayName} subtitle={email} />

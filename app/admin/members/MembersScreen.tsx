@@ -1,4 +1,8 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import {
+  type NavigationProp,
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -11,23 +15,48 @@ import { Fab } from '@/components/ui/Fab';
 import { LiveList } from '@/components/ui/LiveList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { SplitView } from '@/components/ui/SplitView';
+import { useDetailBack, useSplitSelection } from '@/components/ui/use-split-selection';
 import { MEMBER_FILTERS, type MemberFilter, useMemberPage } from '@/lib/api/members';
 import { useGoBack } from '@/lib/hooks/use-go-back';
 import { useOrganization } from '@/lib/stores/session';
 
 import { MemberCard } from './MemberCard';
+import { MemberDetail } from './MemberDetail';
 
-type Props = StaticScreenProps<{ show?: MemberFilter } | undefined>;
+type Params = { show?: MemberFilter } | undefined;
 
-export function MembersScreen({ route }: Props): ReactElement {
+export function MembersScreen({ route }: StaticScreenProps<Params>): ReactElement {
+  const { t } = useTranslation();
+  const { selectedId } = useSplitSelection();
+  const onBack = useDetailBack();
+  const filter = MEMBER_FILTERS.find((value) => value === route.params?.show) ?? 'active';
+  return (
+    <SplitView
+      selectedId={selectedId}
+      renderDetail={(memberId) => <MemberDetail memberId={memberId} onBack={onBack} />}
+      placeholder={<EmptyState icon={Users} tone="grey" title={t('admin.members.choose')} />}
+    >
+      <MemberList filter={filter} />
+    </SplitView>
+  );
+}
+
+function MemberList({ filter }: { filter: MemberFilter }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { setParams } = useNavigation<NavigationProp<{ Members: Params }>>();
+  const { isSplit, selectedId, selectItem } = useSplitSelection();
   const goBack = useGoBack();
   const organization = useOrganization();
   const [search, setSearch] = useState('');
-  const filter = MEMBER_FILTERS.find((each) => each === route.params?.show) ?? 'active';
   const members = useMemberPage(filter, search);
-  const searching = search.trim() !== '';
+  const isSearching = search.trim() !== '';
+
+  function openMember(memberId: string): void {
+    if (isSplit) void selectItem(memberId);
+    else navigation.navigate('Member', { memberId });
+  }
 
   return (
     <Screen
@@ -49,13 +78,14 @@ export function MembersScreen({ route }: Props): ReactElement {
         renderItem={(member) => (
           <MemberCard
             member={member}
-            onPress={() => navigation.navigate('Member', { memberId: member.id })}
+            selected={member.id === selectedId}
+            onPress={() => openMember(member.id)}
           />
         )}
         header={
           <>
             <SearchField label={t('admin.members.search')} value={search} onChange={setSearch} />
-            {!searching && (
+            {!isSearching && (
               <ChoicePills
                 label={t('admin.members.show')}
                 options={MEMBER_FILTERS.map((value) => ({
@@ -63,13 +93,13 @@ export function MembersScreen({ route }: Props): ReactElement {
                   label: t(`admin.members.filter.${value}`),
                 }))}
                 value={filter}
-                onChange={(show) => navigation.navigate('Members', { show })}
+                onChange={(show) => setParams({ show })}
               />
             )}
           </>
         }
         empty={
-          searching ? (
+          isSearching ? (
             <EmptyState
               icon={SearchX}
               tone="grey"

@@ -6,11 +6,13 @@ import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { dotted } from '@/components/requests/wording';
 import { Fab } from '@/components/ui/Fab';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { type Category, openCategories } from '@/domain/organization/organization';
+import { moneyText } from '@/lib/format';
 import { useGoBack } from '@/lib/hooks/use-go-back';
 import { newId } from '@/lib/new-id';
 import { useOrganization } from '@/lib/stores/session';
@@ -26,19 +28,24 @@ export function OrganizationScreen(): ReactElement {
   const [editing, setEditing] = useState<Category | null>(null);
   const archived = organization.categories.filter((category) => category.archived);
 
-  function add(): void {
-    setEditing({ id: newId(), name: '', ledgerCode: '', archived: false });
+  function addCategory(): void {
+    setEditing({ id: newId(), name: '', ledgerCode: '', limitMinor: null, archived: false });
   }
 
-  function categoryRow(category: Category): ReactElement {
-    const code = category.ledgerCode;
+  function renderCategoryRow(category: Category): ReactElement {
+    const { ledgerCode, limitMinor } = category;
+    const subtitle = dotted(
+      ledgerCode !== '' && t('admin.category.coded', { code: ledgerCode }),
+      limitMinor !== null &&
+        t('admin.category.limited', { amount: moneyText(limitMinor, organization.currency) }),
+    );
     return (
       <ListRow
         key={category.id}
         icon={category.archived ? Archive : Tag}
         tone={category.archived ? 'grey' : 'gold'}
         title={category.name}
-        subtitle={code && t('admin.category.coded', { code })}
+        subtitle={subtitle}
         onPress={() => setEditing(category)}
       />
     );
@@ -48,7 +55,7 @@ export function OrganizationScreen(): ReactElement {
     <Screen
       title={t('admin.organization.title')}
       onBack={goBack}
-      fab={<Fab icon={Plus} label={t('admin.category.add')} onPress={add} />}
+      fab={<Fab icon={Plus} label={t('admin.category.add')} onPress={addCategory} />}
     >
       <RowGroup>
         <ListRow
@@ -66,11 +73,11 @@ export function OrganizationScreen(): ReactElement {
         />
       </RowGroup>
       <Section title={t('admin.organization.categories')}>
-        <RowGroup>{openCategories(organization).map(categoryRow)}</RowGroup>
+        <RowGroup>{openCategories(organization).map(renderCategoryRow)}</RowGroup>
       </Section>
       {archived.length > 0 && (
         <Section title={t('admin.category.archived')}>
-          <RowGroup>{archived.map(categoryRow)}</RowGroup>
+          <RowGroup>{archived.map(renderCategoryRow)}</RowGroup>
         </Section>
       )}
       {renaming && <RenameDialog onClose={() => setRenaming(false)} />}

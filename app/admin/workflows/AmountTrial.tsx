@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { trialSchema } from '@/domain/organization/stage-form';
+import { createAmountTrialSchema } from '@/domain/organization/stage-form';
 import { appliesTo, type StageRule } from '@/domain/organization/workflow';
 import { startStages } from '@/domain/requests/stages';
 import { useCheckedForm } from '@/lib/hooks/use-checked-form';
@@ -19,7 +19,7 @@ import { useOrganization } from '@/lib/stores/session';
 export function AmountTrial({ stages }: { stages: StageRule[] }): ReactElement {
   const { t } = useTranslation();
   const { currency } = useOrganization();
-  const schema = trialSchema(currency, deviceLocale);
+  const schema = createAmountTrialSchema(currency, deviceLocale);
   const { control } = useCheckedForm(schema, { amount: '' });
   const amount = useWatch({ control, name: 'amount' });
   const amountMinor = schema.safeParse({ amount }).data?.amountMinor ?? null;

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { stageFormSchema, typedStage } from '@/domain/organization/stage-form';
+import { createStageFormSchema, getStageFormValues } from '@/domain/organization/stage-form';
 import { APPROVER_MODES, type StageRule } from '@/domain/organization/workflow';
 import { submitForm, useCheckedForm } from '@/lib/hooks/use-checked-form';
 import { deviceLocale } from '@/lib/locale';
@@ -35,21 +35,21 @@ export function StageDialog({
   const { t } = useTranslation();
   const { currency } = useOrganization();
   const form = useCheckedForm(
-    stageFormSchema(currency, deviceLocale),
-    typedStage(stage, currency, deviceLocale),
+    createStageFormSchema(currency, deviceLocale),
+    getStageFormValues(stage, currency, deviceLocale),
   );
   const { control } = form;
   const mode = useController({ control, name: 'approverMode' }).field;
   const { field: ids, fieldState } = useController({ control, name: 'approverIds' });
 
-  function done(): Promise<void> {
+  function applyStage(): Promise<void> {
     return submitForm(form, async (edited) => {
       onDone(edited);
       onClose();
     });
   }
 
-  function remove(): void {
+  function removeStage(): void {
     onRemove?.();
     onClose();
   }
@@ -58,7 +58,7 @@ export function StageDialog({
     <FormDialog
       title={t('admin.stage.title', { position })}
       form={form}
-      submit={{ label: t('common.done'), onPress: done }}
+      submit={{ label: t('common.done'), onPress: applyStage }}
       onClose={onClose}
     >
       <TextField control={control} name="name" label={t('admin.stage.name')} />
@@ -91,7 +91,9 @@ export function StageDialog({
           </>
         )}
       </Section>
-      {onRemove && <Button variant="danger" label={t('admin.stage.remove')} onPress={remove} />}
+      {onRemove && (
+        <Button variant="danger" label={t('admin.stage.remove')} onPress={removeStage} />
+      )}
     </FormDialog>
   );
 }

@@ -2,17 +2,19 @@ import { t } from 'i18next';
 
 import type { AdminChange } from '@/domain/organization/admin-log';
 import { listCategoryEdits } from '@/domain/organization/organization';
+import { dayText, moneyText } from '@/lib/format';
 
 import { rolesText } from '../words';
 
-/** A change in words: one line, or one for each thing that happened to a category. */
-export function changeLines(change: AdminChange): string[] {
+/** Returns one line per edit for `categorySaved`, and a single line for every other kind. */
+export function formatChange(change: AdminChange, currency: string): string[] {
   switch (change.kind) {
     case 'organizationCreated':
     case 'organizationRenamed':
     case 'memberDeactivated':
     case 'memberReactivated':
     case 'memberLeft':
+    case 'absenceCleared':
       return [t(`admin.log.${change.kind}`, { name: change.name })];
     case 'rolesChanged':
     case 'memberJoined':
@@ -24,6 +26,10 @@ export function changeLines(change: AdminChange): string[] {
       return [
         name ? t(`admin.log.${kind}For`, { name, roles }) : t(`admin.log.${kind}`, { roles }),
       ];
+    }
+    case 'absenceSet': {
+      const { name, delegateName, until } = change;
+      return [t('admin.log.absenceSet', { name, delegateName, day: dayText(until) })];
     }
     case 'invitesImported':
       return [t('admin.log.invitesImported', { count: change.count })];
@@ -50,6 +56,7 @@ export function changeLines(change: AdminChange): string[] {
       const values = {
         name: category.name,
         code: category.ledgerCode,
+        limit: moneyText(category.limitMinor ?? 0, currency),
         oldName: before?.name ?? '',
       };
       return listCategoryEdits(before, category).map((edit) =>
