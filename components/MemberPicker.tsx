@@ -17,17 +17,20 @@ interface Props {
   exceptIds: string[];
   /** Also excludes the members for whom this returns false. */
   isOffered?(member: Member): boolean;
+  /** Lets a search also find deactivated and former members. */
+  includeInactive?: boolean;
   onChoose(memberId: string): void;
   onClose(): void;
   /** Another button, beside Cancel. */
   action?: ReactNode;
 }
 
-/** Finds one active member, in an organization of any size. */
+/** Finds one member, in an organization of any size. */
 export function MemberPicker({
   title,
   exceptIds,
   isOffered,
+  includeInactive = false,
   onChoose,
   onClose,
   action,
@@ -38,7 +41,10 @@ export function MemberPicker({
 
   function renderChoices(members: Member[]): ReactElement {
     const offered = members.filter(
-      (member) => member.active && !exceptIds.includes(member.id) && (isOffered?.(member) ?? true),
+      (member) =>
+        (member.active || includeInactive) &&
+        !exceptIds.includes(member.id) &&
+        (isOffered?.(member) ?? true),
     );
     if (offered.length === 0) return <Notice message={t('admin.picker.nobody')} />;
     return (

@@ -5,6 +5,7 @@ import { crash } from './crash';
 import { dashboard } from './dashboard';
 import { editor } from './editor';
 import { files } from './files';
+import { finance } from './finance';
 import { invites } from './invites';
 import { problems } from './problems';
 import { requests } from './requests';
@@ -18,6 +19,7 @@ export const en = {
   dashboard,
   editor,
   files,
+  finance,
   invites,
   problems,
   requests,
