@@ -1,10 +1,12 @@
 import { hashKey, type QueryKey, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import {
+  endAt,
   type Firestore,
   limit,
   orderBy,
   query,
   type Query,
+  startAt,
   type Unsubscribe,
   where,
   type WhereFilterOp,
@@ -42,6 +44,9 @@ export interface ListSpec<Row> {
   /** Compare an instant with a `Date`. */
   where?: [field: keyof Row & string, WhereFilterOp, unknown][];
   orderBy?: [field: keyof Row & string, 'asc' | 'desc'];
+  /** Inclusive bounds on the `orderBy` field. Unlike range filters, cursors allow index merging. */
+  startAt?: unknown;
+  endAt?: unknown;
   limit?: number;
 }
 
@@ -50,11 +55,13 @@ interface LiveOptions {
   saved?: boolean;
 }
 
-export function queryOf<Row extends object>(firestore: Firestore, spec: ListSpec<Row>): Query<Row> {
+export function buildQuery<Row extends object>(firestore: Firestore, spec: ListSpec<Row>): Query<Row> {
   return query(
     collectionAt(firestore, spec.path),
     ...(spec.where ?? []).map((filter) => where(...filter)),
     ...(spec.orderBy ? [orderBy(...spec.orderBy)] : []),
+    ...(spec.startAt === undefined ? [] : [startAt(spec.startAt)]),
+    ...(spec.endAt === undefined ? [] : [endAt(spec.endAt)]),
     ...(spec.limit ? [limit(spec.limit)] : []),
   );
 }
@@ -78,7 +85,7 @@ export function useLiveList<Row extends object>(
 ): Live<Row[]> {
   const { firestore } = useServices();
   return useListener({ ...options, queryKey: [spec?.path, spec] }, (listener) =>
-    spec ? listenToQuery(queryOf(firestore, spec), listener) : undefined,
+    spec ? listenToQuery(buildQuery(firestore, spec), listener) : undefined,
   );
 }
 
@@ -96,7 +103,7 @@ export function useLivePage<Row extends object>(
   const size = grown.list === list ? grown.size : PAGE_SIZE;
 
   const live = useListener<Row[]>({ ...options, queryKey: [spec.path, spec], size }, (listener) =>
-    listenToQuery(queryOf(firestore, { ...spec, limit: size }), listener),
+    listenToQuery(buildQuery(firestore, { ...spec, limit: size }), listener),
   );
   const hasMore = (live.data?.length ?? 0) >= size;
   const loadMore = (): void => {

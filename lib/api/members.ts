@@ -16,7 +16,7 @@ import {
   type Live,
   type LivePage,
   PAGE_SIZE,
-  queryOf,
+  buildQuery,
   useLiveDocument,
   useLiveList,
   useLivePage,
@@ -104,7 +104,7 @@ export function useApprovalCounter({ orgId, id }: Member): () => Promise<number>
   const { firestore } = useServices();
   return async () => {
     if (!onlineManager.isOnline()) refuse('offline');
-    const waiting = queryOf(firestore, {
+    const waiting = buildQuery(firestore, {
       path: paths.requests<SubmittedRequest>(orgId),
       where: [
         ['status', '==', 'pending'],

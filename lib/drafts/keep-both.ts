@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 import type { StoredRequest } from '@/domain/requests/request';
 
-import { queryOf } from '../api/live';
+import { buildQuery } from '../api/live';
 import { newId } from '../new-id';
 import { heldDraft, setEntry } from '../stores/drafts';
 import { toast } from '../stores/toast';
@@ -42,7 +42,7 @@ export async function keepBoth(sync: Sync, server: StoredRequest | null): Promis
 }
 
 async function storedFiles(sync: Sync): Promise<DraftFile[]> {
-  const query = queryOf(sync.services.firestore, ownAttachments(current(sync), sync.id));
+  const query = buildQuery(sync.services.firestore, ownAttachments(current(sync), sync.id));
   return (await getDocsFromServer(query)).docs.map((row) => {
     const { id, fileName, mimeType, storagePath } = row.data();
     return { id, fileName, mimeType, uploaded: false, copyOf: storagePath };
