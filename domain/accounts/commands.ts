@@ -10,6 +10,9 @@ export const accountCommands = {
     currency: currencySchema,
     displayName: displayNameSchema,
   }),
+  setDisplayName: z.strictObject({ displayName: displayNameSchema }),
+  leaveOrganization: z.strictObject({}),
+  deleteAccount: z.strictObject({}),
 };
 
 export interface AccountResults {

@@ -9,16 +9,17 @@ import type { Call } from '../caller';
 import { logAdminChanges } from '../organization/administer';
 import { storeWorkflow } from '../organization/workflows';
 import { collection, db } from '../store';
-import { enrol, enrolledBy, standingOf } from './enrolment';
+import { enrolMember, isRepeatedOperation, readEnrolment } from './enrolment';
 
 export function createOrganization(
   { name, currency, displayName }: CommandInput<'createOrganization'>,
   call: Call,
 ): Promise<CommandResult<'createOrganization'>> {
   return db.runTransaction(async (tx) => {
-    const standing = await standingOf(call, tx);
-    const { membership } = standing;
-    if (membership && (await enrolledBy(call, membership, tx))) return { orgId: membership.orgId };
+    const enrolment = await readEnrolment(call, tx);
+    const { membership } = enrolment;
+    if (membership && (await isRepeatedOperation(call, membership, tx)))
+      return { orgId: membership.orgId };
     if (membership?.active) refuse('alreadyMember');
 
     const ref = collection(paths.organizations()).doc();
@@ -31,9 +32,9 @@ export function createOrganization(
       createdAt: call.now,
     });
     for (const type of REQUEST_TYPES) storeWorkflow(firstWorkflow(orgId, type, call.now), tx);
-    const actor = enrol(
+    const actor = enrolMember(
       call,
-      standing,
+      enrolment,
       { orgId, displayName, roles: ['employee', 'admin'], managerId: null },
       tx,
     );

@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { Account } from '@/domain/accounts/account';
+import { type Account, createAccount } from '@/domain/accounts/account';
+import { unique } from '@/domain/ids';
 import { identityOf, type Member } from '@/domain/organization/member';
 import { paths } from '@/domain/paths';
 
@@ -8,15 +9,22 @@ import { type Call, checkSignIn } from '../caller';
 import { saveMember } from '../organization/directory';
 import { doc, read } from '../store';
 
-export interface Standing {
+export interface Enrolment {
   account: Account;
-  /** In the account's organization, active or not. */
+  /** The member document in `account.orgId`, active or not. */
   membership: Member | null;
 }
 
-export async function standingOf({ caller }: Call, tx: Transaction): Promise<Standing> {
-  const stored = await read(doc(paths.users(), caller.uid), tx);
-  const account = stored ?? { id: caller.uid, orgId: null, signInsValidFrom: 0 };
+export async function readAccount(uid: string, tx: Transaction): Promise<Account> {
+  return (await read(doc(paths.users(), uid), tx)) ?? createAccount(uid);
+}
+
+export function saveAccount(account: Account, tx: Transaction): void {
+  tx.set(doc(paths.users(), account.id), account);
+}
+
+export async function readEnrolment({ caller }: Call, tx: Transaction): Promise<Enrolment> {
+  const account = await readAccount(caller.uid, tx);
   checkSignIn(caller, account);
   const membership = account.orgId
     ? await read(doc(paths.members(account.orgId), caller.uid), tx)
@@ -24,8 +32,8 @@ export async function standingOf({ caller }: Call, tx: Transaction): Promise<Sta
   return { account, membership };
 }
 
-/** Whether this very operation is what made the caller a member. */
-export async function enrolledBy(
+/** True if the admin log already has an entry for `operationId` by `member`. */
+export async function isRepeatedOperation(
   { operationId }: Call,
   member: Member,
   tx: Transaction,
@@ -33,15 +41,15 @@ export async function enrolledBy(
   return (await read(doc(paths.adminLog(member.orgId), operationId), tx))?.actorId === member.id;
 }
 
-/** Makes the caller a member, which ends a deactivated membership elsewhere for good. */
-export function enrol(
+/** Creates the caller's member document, and sets `leftAt` on a deactivated one elsewhere. */
+export function enrolMember(
   { caller, now }: Call,
-  { account, membership }: Standing,
-  { displayName, ...place }: Pick<Member, 'orgId' | 'displayName' | 'roles' | 'managerId'>,
+  { account, membership }: Enrolment,
+  { displayName, ...fields }: Pick<Member, 'orgId' | 'displayName' | 'roles' | 'managerId'>,
   tx: Transaction,
 ): Member {
   const member: Member = {
-    ...place,
+    ...fields,
     ...identityOf(displayName, caller.email),
     id: caller.uid,
     active: true,
@@ -52,6 +60,7 @@ export function enrol(
   };
   if (membership) saveMember({ ...membership, leftAt: now }, tx);
   saveMember(member, tx);
-  tx.set(doc(paths.users(), caller.uid), { ...account, orgId: place.orgId });
+  const { orgId } = fields;
+  saveAccount({ ...account, orgId, orgIds: unique([...account.orgIds, orgId]) }, tx);
   return member;
 }

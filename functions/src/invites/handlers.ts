@@ -1,4 +1,11 @@
-import { createInvite } from './create-invite';
+import { createInvite, revokeInvite } from './codes';
+import { importInvites, lookUpInvitees } from './import';
 import { joinOrganization } from './join';
 
-export const inviteHandlers = { createInvite, joinOrganization };
+export const inviteHandlers = {
+  createInvite,
+  revokeInvite,
+  joinOrganization,
+  lookUpInvitees,
+  importInvites,
+};
