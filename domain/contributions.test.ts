@@ -16,7 +16,7 @@ import { DAY_MS } from './days';
 import { recordReturn } from './requests/advance-return';
 import { correctPayout } from './requests/payout';
 import { approveRequest } from './requests/review';
-import { getInboxCount, getNetPaidMinor, listTallies } from './totals';
+import { getInboxTally, getNetPaidMinor, listTallies } from './totals';
 
 describe('an advance of 400.00 with an offset of 300.00 and a return of 40.00', () => {
   const advance = createPaidAdvance(40_000);
@@ -77,6 +77,6 @@ test('the inbox count of a delegate excludes expired delegations', () => {
     delegate,
   ];
   const tallies = recountTotals([createPendingRequest({}, { members })])['member-delegate'];
-  expect(getInboxCount(tallies, endsAt - 1)).toBe(1);
-  expect(getInboxCount(tallies, endsAt)).toBe(0);
+  expect(getInboxTally(tallies, endsAt - 1).count).toBe(1);
+  expect(getInboxTally(tallies, endsAt).count).toBe(0);
 });

@@ -60,11 +60,14 @@ export function listTallies(
     .map((key) => ({ ...tallyOf(tallies, key), name: key.slice(prefix.length + 1) }));
 }
 
-/** Counts the requests that a member can review at `now`, as approver or as delegate. */
-export function getInboxCount(memberTallies: Tallies | undefined, now: Instant): number {
+/** Tallies the requests that a member can review at `now`, as approver or as delegate. */
+export function getInboxTally(memberTallies: Tallies | undefined, now: Instant): Tally {
   return listTallies(memberTallies, 'delegated')
     .filter(({ name: endsAt }) => now < Number(endsAt))
-    .reduce((total, { count }) => total + count, tallyOf(memberTallies, 'inbox').count);
+    .reduce<Tally>(
+      (total, { count, sum }) => ({ count: total.count + count, sum: total.sum + sum }),
+      tallyOf(memberTallies, 'inbox'),
+    );
 }
 
 /** Returns payouts minus offsets and returns, for the organization's bucket or a month's. */
