@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormProblem } from '@/components/FormProblem';
-import { type Action, Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useLeaveGuard } from '@/lib/hooks/use-leave-guard';
 import { confirmDiscard } from '@/lib/stores/confirm';
@@ -11,12 +11,12 @@ import { confirmDiscard } from '@/lib/stores/confirm';
 interface Props<Typed extends FieldValues, Read> {
   title: string;
   form: UseFormReturn<Typed, unknown, Read>;
-  submit: Action;
+  submit: ComponentProps<typeof Button>;
   onClose(): void;
   children: ReactNode;
 }
 
-/** A short form in a dialog, which asks before it closes on what was typed. */
+/** A short form in a dialog, which asks for confirmation before closing while the form is dirty. */
 export function FormDialog<Typed extends FieldValues, Read>({
   title,
   form: { control },
@@ -26,20 +26,22 @@ export function FormDialog<Typed extends FieldValues, Read>({
 }: Props<Typed, Read>): ReactElement {
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState({ control });
-  useLeaveGuard(isDirty);
+  // `submit` may navigate away before it resolves.
+  useLeaveGuard(isDirty && !isSubmitting);
 
-  async function cancel(): Promise<void> {
+  async function requestClose(): Promise<void> {
+    if (isSubmitting) return;
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (
     <Dialog
       title={title}
-      onClose={cancel}
+      onClose={requestClose}
       actions={
         <>
           <FormProblem control={control} />
-          <Button variant="outline" label={t('common.cancel')} onPress={cancel} />
+          <Button variant="outline" label={t('common.cancel')} onPress={requestClose} />
           <Button {...submit} busy={isSubmitting} />
         </>
       }

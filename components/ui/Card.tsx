@@ -5,18 +5,34 @@ import { TouchableRipple } from 'react-native-paper';
 import { radius, shadow, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 
+import { Toggle } from './Toggle';
+
 interface Props {
   /** Makes the whole card one button, named by its text. */
   onPress?(): void;
   /** Marks a pressable card as the one whose detail is open beside the list. */
   selected?: boolean;
+  /** If defined, the card is a checkbox that `onPress` toggles. */
+  checked?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ onPress, selected = false, style, children }: Props): ReactElement {
+export function Card({ onPress, selected = false, checked, style, children }: Props): ReactElement {
   const styles = useStyles();
   if (!onPress) return <View style={[styles.card, style]}>{children}</View>;
+  if (checked !== undefined) {
+    return (
+      <Toggle
+        role="checkbox"
+        checked={checked}
+        onPress={onPress}
+        style={[styles.card, checked && styles.selected, style]}
+      >
+        <>{children}</>
+      </Toggle>
+    );
+  }
   return (
     <TouchableRipple
       borderless

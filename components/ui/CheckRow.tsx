@@ -1,9 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { themedStyles, usePalette } from '@/contexts/theme';
-
+import { CheckMark } from './CheckMark';
 import { ListRow, type RowContent } from './ListRow';
 import { Toggle } from './Toggle';
 
@@ -14,13 +12,6 @@ interface Props extends RowContent {
 }
 
 export function CheckRow({ checked, onChange, disabled, ...content }: Props): ReactElement {
-  const styles = useStyles();
-  const palette = usePalette();
-  const box = (
-    <View aria-hidden style={[styles.box, checked && styles.checked, disabled && styles.disabled]}>
-      {checked && <Check size={16} strokeWidth={3} color={palette.onAccent} />}
-    </View>
-  );
   return (
     <Toggle
       role="checkbox"
@@ -29,22 +20,11 @@ export function CheckRow({ checked, onChange, disabled, ...content }: Props): Re
       onPress={() => onChange(!checked)}
       style={styles.toggle}
     >
-      <ListRow {...content} trailing={box} />
+      <ListRow {...content} trailing={<CheckMark checked={checked} disabled={disabled} />} />
     </Toggle>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   toggle: { outlineOffset: -2 },
-  box: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 7,
-    borderWidth: 1.5,
-    borderColor: palette.outline,
-  },
-  checked: { borderColor: palette.accent, backgroundColor: palette.accent },
-  disabled: { opacity: 0.45 },
-}));
+});
