@@ -8,7 +8,6 @@ export const common = {
   loading: 'Loading',
   choose: 'Choose…',
   chooseRequest: 'Choose a request to see it here',
-  fullScreen: 'Full screen',
   tabWithBadge: '{{label}}, {{badge}}',
   clearSearch: 'Clear',
   showPassword: 'Show characters',
