@@ -16,10 +16,12 @@ const PERCENTAGE_DATE_OR_TIME =
   /\d+([.,]\d+)? ?%|\d{1,4}([./-])\d\d?\2(\d{4}|\d\d)(?!\d)|\d\d?:\d\d/g;
 const NUMBER =
   /(?:\d{1,3}(?:[ '’]\d{3})+(?=[.,]\d\d(?!\d)|\s*\p{Sc})|\d+)(?:[.,]\d+)*|(?<![\p{L}\d])\.\d\d/gu;
+const TIP_PERCENTAGE = /(?<![\d.,])(15|18|20|22|25|30)(?=(\.00?)? ?%)/g;
 const AMOUNT_ONLY = /^\D{0,4}\d[\d.,' ]*\D{0,4}$/;
 
 export function parseAmountLines(rows: Row[], currency: string): AmountLine[] {
-  const texts = rows.flatMap((row, index) => splitAtLabels(row, rows[index + 1]));
+  const billRows = removeTipSuggestions(rows);
+  const texts = billRows.flatMap((row, index) => splitAtLabels(row, billRows[index + 1]));
   const usesDecimals =
     texts.flatMap(findNumbers).filter((number) => hasDecimals(number, currency)).length > 1;
   return resolveKindsByPosition(
@@ -29,6 +31,14 @@ export function parseAmountLines(rows: Row[], currency: string): AmountLine[] {
 
 export function listCandidates(lines: AmountLine[], kinds: AmountKind[]): number[] {
   return lines.flatMap(({ kind, candidates }) => (kind && kinds.includes(kind) ? candidates : []));
+}
+
+/** Removes rows such as "20%  Tip 9.10  Total 58.35", if several percentages are offered. */
+function removeTipSuggestions(rows: Row[]): Row[] {
+  const text = rows.map((row) => row.text).join('\n');
+  const hasSuggestions =
+    /\btip|gratuity/i.test(text) && unique(text.match(TIP_PERCENTAGE) ?? []).length > 1;
+  return hasSuggestions ? rows.filter((row) => !row.text.match(TIP_PERCENTAGE)) : rows;
 }
 
 /** Starts a new text at each labelled cell. A label without a number takes the one below it. */
@@ -76,7 +86,9 @@ function parseLine(text: string, currency: string, usesDecimals: boolean): Amoun
 function findNumbers(text: string): string[] {
   const cleaned = text
     .replace(PERCENTAGE_DATE_OR_TIME, '  ')
-    .replace(/(\d) ?([.,]) ?(\d\d)\b/g, '$1$2$3');
+    .replace(/(\d) ?([.,]) ?(\d\d)\b/g, '$1$2$3')
+    // OCR reads the decimal point of a dot-matrix printer as a hyphen.
+    .replace(/(?<=\s\d{1,5})-(?=\d\d$)/, '.');
   return cleaned.match(NUMBER) ?? [];
 }
 

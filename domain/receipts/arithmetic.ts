@@ -2,8 +2,9 @@ import { unique } from '../ids';
 import { type AmountLine, listCandidates } from './amount-lines';
 import type { AmountKind } from './labels';
 
-export const SUM_KINDS: AmountKind[] = ['subtotal', 'total', 'grandTotal'];
-export const PAYMENT_KINDS: AmountKind[] = ['card', 'tendered'];
+const SUM_KINDS: AmountKind[] = ['subtotal', 'total', 'grandTotal'];
+/** Null covers a total whose label is illegible. */
+const RESULT_KINDS: (AmountKind | null)[] = [...SUM_KINDS, 'card', 'tendered', null];
 
 /** The signs with which a line may enter a running sum. 0 covers a tax that is already included. */
 const SIGNS: Partial<Record<AmountKind, number[]>> = {
@@ -34,7 +35,8 @@ function deriveAmounts(from: number, followingLines: AmountLine[]): Derivation[]
     const signs = (line.kind && SIGNS[line.kind]) ?? [0];
     const deltas = line.candidates.flatMap((amount) => signs.map((sign) => sign * amount));
     reachableSums = unique(reachableSums.flatMap((sum) => deltas.map((delta) => sum + delta)));
-    for (const to of listCandidates([line], [...SUM_KINDS, ...PAYMENT_KINDS])) {
+    if (!RESULT_KINDS.includes(line.kind)) continue;
+    for (const to of line.candidates) {
       if (to !== from && reachableSums.includes(to)) derivations.push({ from, to });
     }
   }

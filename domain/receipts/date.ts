@@ -28,7 +28,7 @@ const MONTH_PREFIXES = [
 
 const MONTH_NAME = `(?<monthName>${MONTH_PREFIXES.join('|')})[a-z]{0,7}`;
 // OCR often drops the space before a time, so "2015:17" is the year 20 at 15:17.
-const YEAR = String.raw`(?<year>20\d\d(?!:\d)|\d\d(?=$|[^\d:.,]|[.,](?!\d)|\d\d?:\d\d))`;
+const YEAR = String.raw`(?<year>20\d\d(?!:\d)|\d\d(?=$|[^\d:.,]|[.,](?!\d)|\d\d?:\d\d)|(?<=/)\d\d(?=\d{4}))`;
 const DATE_PATTERNS = [
   String.raw`(?<!\d)(?<year>20\d\d) ?[-/.年] ?(?<month>\d\d?) ?[-/.月] ?(?<day>\d\d?)`,
   String.raw`(?<first>\d\d?) ?(?<separator>[-/.]) ?(?<second>\d\d?) ?\k<separator> ?${YEAR}`,
@@ -36,6 +36,8 @@ const DATE_PATTERNS = [
   String.raw`${MONTH_NAME}[. ]*(?<day>\d\d?)(?:st|nd|rd|th)?[,.' ]+${YEAR}`,
 ].map((source) => new RegExp(source, 'g'));
 
+const REPETITION_SCORE = 0.25;
+const INVOICE_DATE_LABEL = /(invoice|bill|rechnungs|factuur) ?dat\D*$/;
 const PURCHASE_DATE_LABEL = /date|datum|fecha|data|tarikh|paid|issued/;
 const OTHER_DATE_LABEL =
   /\b(due|exp(?!ress|ense)|valid|until|before|return|arriv|check.?in|period|fallig|zahlbar|liefer|anreise|echeance|vencim|scadenza|verval)\D*$/;
@@ -50,13 +52,15 @@ export function selectDate(
   const scores = new Map<Day, number>();
   for (const { date, textBefore } of rows.flatMap(({ text }) => findDates(fold(text), order))) {
     if (date > context.today || OTHER_DATE_LABEL.test(textBefore)) continue;
-    scores.set(date, (scores.get(date) ?? 0) + scoreDateLabel(textBefore));
+    const score = scoreDateLabel(textBefore) + (scores.has(date) ? REPETITION_SCORE : 0);
+    scores.set(date, Math.max(score, scores.get(date) ?? 0));
   }
   const [best] = [...scores].sort(([, a], [, b]) => b - a);
   return best?.[0] ?? null;
 }
 
 function scoreDateLabel(textBefore: string): number {
+  if (INVOICE_DATE_LABEL.test(textBefore)) return 3;
   if (PURCHASE_DATE_LABEL.test(textBefore)) return 2;
   // A match that directly follows digits may be part of a reference number.
   return /\d[-/]?$/.test(textBefore) ? 0.5 : 1;

@@ -7,10 +7,11 @@ import { detectLayout, getDetectionSize } from './ocr/detection';
 import { getDeskewedCenter, type Layout } from './ocr/layout';
 import { recognizeRegion } from './ocr/recognition';
 
-const ORIENTATION_SAMPLE_COUNT = 3;
-const ORIENTATION_SAMPLE_ASPECT_RATIO = 8;
+const MAX_SAMPLE_COUNT = 6;
+const SAMPLE_MIN_ASPECT_RATIO = 3;
+const SAMPLE_MAX_ASPECT_RATIO = 5;
 /** Inverted text does not reach this confidence, so the second orientation need not be tried. */
-const UPRIGHT_CONFIDENCE = 0.95;
+const UPRIGHT_CONFIDENCE = 0.92;
 /** Bounds the time spent on a long receipt, whose fields are near its top and bottom. */
 const MAX_REGION_COUNT = 180;
 
@@ -62,13 +63,15 @@ async function orientLayout(page: Bitmap, layout: Layout): Promise<Layout> {
   return (await sampleConfidence(page, inverted)) > confidence ? inverted : layout;
 }
 
-/** Returns the mean recognition confidence over the middles of the widest regions. */
+/** Returns the mean recognition confidence over short crops of lines spread across the page. */
 async function sampleConfidence(page: Bitmap, { regions }: Layout): Promise<number> {
-  const samples = [...regions].sort((a, b) => b.width - a.width).slice(0, ORIENTATION_SAMPLE_COUNT);
+  const lines = regions.filter(({ width, height }) => width >= SAMPLE_MIN_ASPECT_RATIO * height);
+  const stride = Math.ceil(lines.length / MAX_SAMPLE_COUNT);
+  const samples = lines.filter((_, index) => index % stride === 0);
   let confidenceSum = 0;
   for (const region of samples) {
-    const width = Math.min(region.width, ORIENTATION_SAMPLE_ASPECT_RATIO * region.height);
+    const width = Math.min(region.width, SAMPLE_MAX_ASPECT_RATIO * region.height);
     confidenceSum += (await recognizeRegion(page, { ...region, width })).confidence;
   }
-  return confidenceSum / ORIENTATION_SAMPLE_COUNT;
+  return confidenceSum / Math.max(1, samples.length);
 }

@@ -9,6 +9,7 @@ import { READING_RATE_LIMIT, type ReceiptReading } from '@/domain/receipts/readi
 import { readBytes } from '../media/chunks';
 import { recordsOf, requireReadableFile } from '../media/records';
 import { readQuota } from '../rate-limit';
+import { updateReceiptWarning } from '../requests/warnings';
 import { db, doc, read, readExisting } from '../store';
 import { extractText } from './extract-text';
 
@@ -28,7 +29,12 @@ export async function readAttachment(
   ]);
   if (!bytes) refuse('fileNotFound');
   const boxes = await extractText(bytes, mimeType);
-  return storeReading(address, parseReceipt(boxes, { ...deviceContext, currency }));
+  const storedReading = await storeReading(
+    address,
+    parseReceipt(boxes, { ...deviceContext, currency }),
+  );
+  await updateReceiptWarning(address.orgId, address.requestId);
+  return storedReading;
 }
 
 function consumeQuota(member: Member): Promise<void> {

@@ -8,13 +8,18 @@ type RecognizedText = Pick<TextBox, 'text' | 'confidence'>;
 
 const INPUT_HEIGHT = 48;
 const MAX_INPUT_WIDTH = 2400;
+/** Time is linear in the input width, and long lines stay legible when condensed. */
+const LONG_LINE_ASPECT_RATIO = 6;
+const LONG_LINE_WIDTH_SCALE = 0.8;
 const BLANK_INDEX = 0;
 /** The model underpredicts spaces, especially between capitals, so the threshold is low. */
 const MIN_SPACE_PROBABILITY = 0.03;
 
 export async function recognizeRegion(page: Bitmap, region: Region): Promise<RecognizedText> {
   const { runRecognition, alphabet } = await loadModels();
-  const width = Math.min(MAX_INPUT_WIDTH, Math.ceil((INPUT_HEIGHT * region.width) / region.height));
+  const aspectRatio = region.width / region.height;
+  const widthScale = aspectRatio > LONG_LINE_ASPECT_RATIO ? LONG_LINE_WIDTH_SCALE : 1;
+  const width = Math.min(MAX_INPUT_WIDTH, Math.ceil(INPUT_HEIGHT * aspectRatio * widthScale));
   const line = cropRegion(page, region, { width, height: INPUT_HEIGHT });
   return decodeText(await runRecognition(line), alphabet);
 }
