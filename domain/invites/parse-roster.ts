@@ -1,5 +1,3 @@
-import { parse } from 'papaparse';
-
 import { refuse } from '../problems';
 import { oneLine } from '../text';
 import { MAX_IMPORT_ROWS } from './invitee';
@@ -29,11 +27,11 @@ export function checkRosterSize(sizeBytes: number): void {
 }
 
 /** Parses CSV or pasted spreadsheet rows. Throws a `Refusal` if `text` as a whole is invalid. */
-export function parseRoster(text: string): Roster {
+export async function parseRoster(text: string): Promise<Roster> {
   checkRosterSize(text.length);
   if (/[\0\uFFFD]/.test(text)) refuse('rosterNotText');
 
-  const lines = parseWithDetectedDelimiter(text);
+  const lines = await parseWithDetectedDelimiter(text);
   const header = findHeader(lines);
   const columns = header ? mapColumns(header.cells) : DEFAULT_COLUMNS;
   const body = header ? listBodyLines(header, lines) : lines;
@@ -51,8 +49,8 @@ export function parseRoster(text: string): Roster {
 }
 
 /** Selects the delimiter that yields the best header, or else the most emails in column one. */
-function parseWithDetectedDelimiter(text: string): Line[] {
-  const candidates = DELIMITERS.map((delimiter) => parseLines(text, delimiter));
+async function parseWithDetectedDelimiter(text: string): Promise<Line[]> {
+  const candidates = await Promise.all(DELIMITERS.map((delimiter) => parseLines(text, delimiter)));
   if (candidates.some((lines) => lines.length === 0)) refuse('rosterEmpty');
   return (
     findHighestScoring(candidates, (lines) => scoreHeader(findHeader(lines)?.cells ?? [])) ??
@@ -62,8 +60,9 @@ function parseWithDetectedDelimiter(text: string): Line[] {
 }
 
 /** Returns the non-empty lines of `text`. */
-function parseLines(text: string, delimiter: string): Line[] {
-  const { data, errors } = parse<string[]>(text.normalize().replace(/\r\n?/g, '\n'), {
+async function parseLines(text: string, delimiter: string): Promise<Line[]> {
+  const { default: Papa } = await import('papaparse');
+  const { data, errors } = Papa.parse<string[]>(text.normalize().replace(/\r\n?/g, '\n'), {
     delimiter,
     transform: oneLine,
   });

@@ -5,8 +5,8 @@ import type { AdminChange } from '@/domain/organization/admin-log';
 import type { Member } from '@/domain/organization/member';
 import { paths } from '@/domain/paths';
 
-import { makeReviewers } from '../organization/members';
-import { doc, find, read, readMany } from '../store';
+import { makeReviewers, readManagerChain } from '../organization/members';
+import { doc, find, readMany } from '../store';
 import { queryInvites } from './queries';
 
 /** The manager links to create when an imported invite is redeemed. */
@@ -60,13 +60,4 @@ export function saveReportingLines(
 
 function createManagerChange(report: Member, manager: Member): AdminChange {
   return { kind: 'managerChanged', name: report.displayName, managerName: manager.displayName };
-}
-
-async function readManagerChain(
-  orgId: string,
-  memberId: string | null,
-  tx: Transaction,
-): Promise<Member[]> {
-  const member = memberId ? await read(doc(paths.members(orgId), memberId), tx) : null;
-  return member ? [member, ...(await readManagerChain(orgId, member.managerId, tx))] : [];
 }
