@@ -9,6 +9,11 @@ import { SignUpScreen } from './SignUpScreen';
 export const authScreens = {
   SignIn: { if: inPhase('signedOut'), screen: SignInScreen, linking: 'sign-in' },
   SignUp: { if: inPhase('signedOut'), screen: SignUpScreen, linking: 'sign-up' },
+  ResetPassword: {
+    if: inPhase('signedOut'),
+    screen: deferred(async () => (await import('./reset/ResetPasswordScreen')).ResetPasswordScreen),
+    linking: 'reset-password',
+  },
   Loading: { if: inPhase('loading'), screen: LoadingScreen },
   Deactivated: {
     if: inPhase('deactivated'),
@@ -31,5 +36,11 @@ export const authScreens = {
     if: inPhase('signedOut', 'loading', 'noOrganization', 'deactivated'),
     screen: deferred(async () => (await import('./InvitedScreen')).InvitedScreen),
     linking: 'join/:code',
+  },
+  // `deleteAccount` ends the membership first, so the screen must exist in every signed-in phase.
+  DeleteAccount: {
+    if: inPhase('member', 'loading', 'noOrganization', 'deactivated'),
+    screen: deferred(async () => (await import('./DeleteAccountScreen')).DeleteAccountScreen),
+    linking: 'delete-account',
   },
 };

@@ -1,10 +1,19 @@
 import { onlineManager } from '@tanstack/react-query';
 import { FirebaseError } from 'firebase/app';
-import { createUserWithEmailAndPassword, signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import {
+  createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  reauthenticateWithCredential,
+  signInWithEmailAndPassword,
+  signOut,
+} from 'firebase/auth';
 
 import { useServices } from '@/contexts/services';
 import { type Credentials, MIN_PASSWORD_LENGTH } from '@/domain/accounts/credentials';
-import { type Problem, Refusal, refuse } from '@/domain/problems';
+import type { ResetInput } from '@/domain/accounts/reset';
+import { isRefusal, type Problem, Refusal, refuse } from '@/domain/problems';
+
+import { callFunction } from './commands';
 
 const WRONG: Problem = { reason: 'credentialsWrong' };
 
@@ -19,6 +28,7 @@ const PROBLEMS: Record<string, Problem> = {
     field: 'password',
     values: { min: MIN_PASSWORD_LENGTH },
   },
+  'auth/user-token-expired': { reason: 'signedOut' },
   'auth/user-disabled': { reason: 'loginDisabled' },
   'auth/too-many-requests': { reason: 'tooManyAttempts' },
   'auth/network-request-failed': { reason: 'unreachable' },
@@ -39,15 +49,33 @@ export interface Login {
   signIn(credentials: Credentials): Promise<void>;
   signUp(credentials: Credentials): Promise<void>;
   signOut(): Promise<void>;
+  /** Reauthenticates, for a command that requires a recent `auth_time`. */
+  confirmPassword(password: string): Promise<void>;
+  requestResetCode(email: string): Promise<void>;
+  confirmReset(input: ResetInput): Promise<void>;
 }
 
 export function useLogin(): Login {
-  const { auth } = useServices();
+  const services = useServices();
+  const { auth } = services;
+
+  async function confirmPassword(password: string): Promise<void> {
+    const user = auth.currentUser ?? refuse('signedOut');
+    const credential = EmailAuthProvider.credential(user.email ?? '', password);
+    await askFirebase(() => reauthenticateWithCredential(user, credential)).catch((error) => {
+      if (isRefusal(error, WRONG.reason)) refuse('passwordWrong', { field: 'password' });
+      throw error;
+    });
+  }
+
   return {
     signIn: ({ email, password }) =>
       askFirebase(() => signInWithEmailAndPassword(auth, email, password)),
     signUp: ({ email, password }) =>
       askFirebase(() => createUserWithEmailAndPassword(auth, email, password)),
     signOut: () => signOut(auth),
+    confirmPassword,
+    requestResetCode: (email) => callFunction(services, 'requestResetCode', { email }),
+    confirmReset: (input) => callFunction(services, 'confirmReset', input),
   };
 }
