@@ -1,0 +1,3 @@
+export function AppLockSection(): null {
+  return null;
+}
