@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { activity } from './activity';
 import { admin } from './admin';
 import { common } from './common';
 import { crash } from './crash';
@@ -13,6 +14,7 @@ import { terms, time } from './terms';
 
 export const en = {
   accounts,
+  activity,
   admin,
   common,
   crash,

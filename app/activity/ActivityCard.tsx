@@ -1,0 +1,104 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { dotted } from '@/components/requests/wording';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { radius, space } from '@/constants/layout';
+import type { Tone } from '@/constants/palette';
+import { themedStyles } from '@/contexts/theme';
+import type { ActivityEntry, ActivityKind } from '@/domain/activity/activity';
+import type { Instant } from '@/domain/days';
+import { agoText, moneyText } from '@/lib/format';
+
+const APPEARANCE_BY_KIND: Record<ActivityKind, { icon: LucideIcon; tone: Tone }> = {
+  review_requested: { icon: Inbox, tone: 'gold' },
+  reminded: { icon: BellRing, tone: 'orange' },
+  approved: { icon: Check, tone: 'green' },
+  rejected: { icon: X, tone: 'red' },
+  changes_requested: { icon: PencilLine, tone: 'orange' },
+  paid: { icon: Banknote, tone: 'navy' },
+  commented: { icon: MessageSquareText, tone: 'grey' },
+};
+
+interface Props {
+  entry: ActivityEntry;
+  now: Instant;
+  isUnread: boolean;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function ActivityCard({ entry, now, isUnread, isSelected, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { kind, submitterName, actorName, comment, amountMinor, offsetMinor, currency } = entry;
+  const { icon, tone } = APPEARANCE_BY_KIND[kind];
+  const isReviewPrompt = kind === 'review_requested' || kind === 'reminded';
+  const attribution = isReviewPrompt
+    ? t('activity.from', { name: submitterName })
+    : actorName && t('activity.by', { name: actorName });
+
+  return (
+    <Card selected={isSelected} onPress={onPress} style={styles.card}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.content}>
+        <Row>
+          <Text variant="label" tone={tone} style={styles.kind}>
+            {t(`activity.kind.${kind}`)}
+          </Text>
+          <Text variant="caption" soft>
+            {agoText(entry.at, now)}
+          </Text>
+          {isUnread && <View role="img" aria-label={t('activity.unread')} style={styles.dot} />}
+        </Row>
+        <Text variant={isUnread ? 'strong' : 'body'} numberOfLines={2}>
+          {entry.title}
+        </Text>
+        <Text variant="caption" soft>
+          {dotted(moneyText(amountMinor, currency), attribution)}
+        </Text>
+        {kind === 'paid' && offsetMinor > 0 && (
+          <Text variant="caption" soft>
+            {t('activity.offset', { amount: moneyText(offsetMinor, currency) })}
+          </Text>
+        )}
+        {comment !== null && (
+          <View style={styles.comment}>
+            <Text variant="caption" numberOfLines={3}>
+              {comment}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { flexDirection: 'row' },
+  content: { flex: 1 },
+  kind: { flex: 1 },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: palette.tones.gold.ink },
+  comment: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+    borderTopLeftRadius: space.xs,
+    backgroundColor: palette.tones.grey.tint,
+  },
+}));
