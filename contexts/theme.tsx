@@ -2,13 +2,7 @@ import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, PaperProvider, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { palettes, type Palette, type Scheme } from '@/constants/palette';
 import { setPlatformScheme } from '@/lib/platform-scheme';
@@ -17,20 +11,27 @@ export type ThemeMode = Scheme | 'system';
 
 const PaletteContext = createContext(palettes.light);
 
+// Merged into Paper's default theme: importing `MD3LightTheme` or `MD3DarkTheme` bundles all of Paper.
+const PAPER_OVERRIDES = {
+  light: createPaperOverrides(palettes.light),
+  dark: createPaperOverrides(palettes.dark),
+};
+
 interface Props {
   mode: ThemeMode;
   children: ReactNode;
 }
 
 export function ThemeProvider({ mode, children }: Props): ReactElement {
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const palette = palettes[mode === 'system' ? system : mode];
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const palette = palettes[mode === 'system' ? systemScheme : mode];
+  const paperTheme = useTheme(PAPER_OVERRIDES[palette.scheme]);
 
   useEffect(() => setPlatformScheme(mode), [mode]);
 
   return (
     <PaletteContext value={palette}>
-      <PaperProvider theme={paperTheme(palette)}>
+      <PaperProvider theme={paperTheme}>
         <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
         {children}
       </PaperProvider>
@@ -70,13 +71,15 @@ export function useNavigationTheme(): Theme {
   };
 }
 
-function paperTheme(palette: Palette): MD3Theme {
-  const base = palette.scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+interface PaperOverrides extends Pick<MD3Theme, 'dark' | 'fonts'> {
+  colors: Partial<MD3Theme['colors']>;
+}
+
+function createPaperOverrides(palette: Palette): PaperOverrides {
   return {
-    ...base,
+    dark: palette.scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
       primary: palette.tones.gold.ink,
       background: palette.page,
       surface: palette.card,

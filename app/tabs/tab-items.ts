@@ -6,8 +6,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
 import { isReviewer, type Member, oversees } from '@/domain/organization/member';
-import { memberBucket, tallyOf } from '@/domain/totals';
+import { getInboxTally, memberBucket } from '@/domain/totals';
 import { useTotals } from '@/lib/api/totals';
+import { useNow } from '@/lib/hooks/use-now';
 import { useMember } from '@/lib/stores/session';
 
 const TAB_NAMES = ['Home', 'Inbox', 'Dashboard', 'Settings'] as const;
@@ -35,8 +36,10 @@ export interface TabItem {
 export function useTabItems(): TabItem[] {
   const { t } = useTranslation();
   const member = useMember();
+  const now = useNow();
+  const memberTotals = useTotals(memberBucket(member.id));
   const counts: Partial<Record<TabName, number>> = {
-    Inbox: tallyOf(useTotals(memberBucket(member.id)).data, 'inbox').count,
+    Inbox: getInboxTally(memberTotals.data, now).count,
   };
 
   return TAB_NAMES.filter((name) => TABS[name].isVisibleTo(member)).map((name) => {
