@@ -13,6 +13,7 @@ import { useDraftSync } from '@/lib/drafts/use-draft-sync';
 import { useSessionSync } from '@/lib/session/use-session-sync';
 import { phaseOf, useSession } from '@/lib/stores/session';
 
+import { AppLock } from './lock/AppLock';
 import { Navigation } from './navigation';
 
 void SplashScreen.preventAutoHideAsync();
@@ -46,6 +47,7 @@ export function Shell(): ReactElement | null {
         />
       </ActionSheetProvider>
       <Overlays />
+      <AppLock />
       <FocusRing />
     </>
   );

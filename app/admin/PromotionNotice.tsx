@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { isReviewer, type Member } from '@/domain/organization/member';
 
-import { namesText } from './words';
+import { formatNames } from './format-names';
 
 /** Says who among those named as a manager or on a stage will become an approver by it. */
 export function PromotionNotice({ named }: { named: Member[] }): ReactElement | null {
@@ -14,7 +14,7 @@ export function PromotionNotice({ named }: { named: Member[] }): ReactElement | 
   return (
     <Notice
       tone="navy"
-      message={t('admin.promotion', { count: promoted.length, names: namesText(promoted) })}
+      message={t('admin.promotion', { count: promoted.length, names: formatNames(promoted) })}
     />
   );
 }

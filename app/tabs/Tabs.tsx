@@ -32,6 +32,10 @@ export const Tabs = createBottomTabNavigator({
       screen: deferred(async () => (await import('../dashboard/DashboardScreen')).DashboardScreen),
       linking: 'dashboard',
     },
+    Activity: {
+      screen: deferred(async () => (await import('../activity/ActivityScreen')).ActivityScreen),
+      linking: 'activity',
+    },
     Settings: {
       screen: deferred(async () => (await import('../settings/SettingsScreen')).SettingsScreen),
       linking: 'settings',

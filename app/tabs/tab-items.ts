@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -7,11 +8,12 @@ import { useTranslation } from 'react-i18next';
 
 import { isReviewer, type Member, oversees } from '@/domain/organization/member';
 import { getInboxTally, memberBucket } from '@/domain/totals';
+import { useUnreadBadge } from '@/lib/api/activity';
 import { useTotals } from '@/lib/api/totals';
 import { useNow } from '@/lib/hooks/use-now';
 import { useMember } from '@/lib/stores/session';
 
-const TAB_NAMES = ['Home', 'Inbox', 'Dashboard', 'Settings'] as const;
+const TAB_NAMES = ['Home', 'Inbox', 'Dashboard', 'Activity', 'Settings'] as const;
 const MAX_BADGE_COUNT = 99;
 
 export type TabName = (typeof TAB_NAMES)[number];
@@ -20,6 +22,7 @@ export const TABS: Record<TabName, { icon: LucideIcon; isVisibleTo(member: Membe
   Home: { icon: House, isVisibleTo: () => true },
   Inbox: { icon: Inbox, isVisibleTo: isReviewer },
   Dashboard: { icon: ChartPie, isVisibleTo: oversees },
+  Activity: { icon: Bell, isVisibleTo: () => true },
   Settings: { icon: Settings, isVisibleTo: () => true },
 };
 
@@ -38,13 +41,14 @@ export function useTabItems(): TabItem[] {
   const member = useMember();
   const now = useNow();
   const memberTotals = useTotals(memberBucket(member.id));
-  const counts: Partial<Record<TabName, number>> = {
-    Inbox: getInboxTally(memberTotals.data, now).count,
+  const badges: Partial<Record<TabName, string>> = {
+    Inbox: formatBadge(getInboxTally(memberTotals.data, now).count),
+    Activity: useUnreadBadge(),
   };
 
   return TAB_NAMES.filter((name) => TABS[name].isVisibleTo(member)).map((name) => {
-    const label = t(`terms.tab.${name}`);
-    const badge = formatBadge(counts[name] ?? 0);
+    const label = name === 'Activity' ? t('activity.title') : t(`terms.tab.${name}`);
+    const badge = badges[name];
     const accessibilityLabel = badge ? t('common.tabWithBadge', { label, badge }) : label;
     return { name, icon: TABS[name].icon, label, badge, accessibilityLabel };
   });

@@ -3,8 +3,7 @@ import { t } from 'i18next';
 import type { AdminChange } from '@/domain/organization/admin-log';
 import { listCategoryEdits } from '@/domain/organization/organization';
 import { dayText, moneyText } from '@/lib/format';
-
-import { rolesText } from '../words';
+import { formatRoles } from '@/lib/i18n/format-roles';
 
 /** Returns one line per edit for `categorySaved`, and a single line for every other kind. */
 export function formatChange(change: AdminChange, currency: string): string[] {
@@ -18,11 +17,13 @@ export function formatChange(change: AdminChange, currency: string): string[] {
       return [t(`admin.log.${change.kind}`, { name: change.name })];
     case 'rolesChanged':
     case 'memberJoined':
-      return [t(`admin.log.${change.kind}`, { name: change.name, roles: rolesText(change.roles) })];
+      return [
+        t(`admin.log.${change.kind}`, { name: change.name, roles: formatRoles(change.roles) }),
+      ];
     case 'inviteCreated':
     case 'inviteRevoked': {
       const { kind, name } = change;
-      const roles = rolesText(change.roles);
+      const roles = formatRoles(change.roles);
       return [
         name ? t(`admin.log.${kind}For`, { name, roles }) : t(`admin.log.${kind}`, { roles }),
       ];

@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RolePills } from '@/components/RolePills';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Titles } from '@/components/ui/Titles';
-import type { Tone } from '@/constants/palette';
-import type { Member, Role } from '@/domain/organization/member';
-
-const ROLE_TONES: Record<Role, Tone> = {
-  employee: 'grey',
-  approver: 'green',
-  finance: 'navy',
-  admin: 'gold',
-};
+import type { Member } from '@/domain/organization/member';
 
 export function MemberCard({
   member,
@@ -33,18 +26,14 @@ export function MemberCard({
         <Avatar name={displayName} tone={active ? 'navy' : 'grey'} />
         <Titles title={displayName} subtitle={email} />
       </Row>
-      <Row wrap gap="xs">
-        {active ? (
-          roles.map((role) => (
-            <Pill key={role} tone={ROLE_TONES[role]} label={t(`terms.role.${role}`)} />
-          ))
-        ) : (
+      <RolePills roles={active ? roles : []}>
+        {!active && (
           <Pill
             tone={leftAt ? 'grey' : 'red'}
             label={t(leftAt ? 'admin.member.left' : 'admin.member.deactivated')}
           />
         )}
-      </Row>
+      </RolePills>
     </Card>
   );
 }

@@ -15,6 +15,7 @@ import { useLeaveGuard } from '@/lib/hooks/use-leave-guard';
 import { useNow } from '@/lib/hooks/use-now';
 import { problemText } from '@/lib/i18n/problem-text';
 
+import { AwaySection } from '../../away/AwaySection';
 import { AccessSection } from './AccessSection';
 import { ManagerChoice } from './ManagerChoice';
 import { MemberCard } from './MemberCard';
@@ -91,6 +92,7 @@ function MemberEditor({ member, header }: { member: Member; header: HeaderProps 
         {renderProblem('roles')}
         <RoleChoices roles={edited.roles} onChange={(roles) => change({ roles })} />
       </Section>
+      <AwaySection member={member} />
       <AccessSection member={member} />
     </Screen>
   );

@@ -18,7 +18,7 @@ import { moneyText } from '@/lib/format';
 import { useOrganization } from '@/lib/stores/session';
 
 import { PromotionNotice } from '../PromotionNotice';
-import { namesText } from '../words';
+import { formatNames } from '../format-names';
 
 interface Props {
   stage: StageRule;
@@ -37,7 +37,9 @@ export function StageCard({ stage, position, total, onMove, onEdit }: Props): Re
   const gone = named.filter(({ active }) => !active);
 
   const members =
-    named.length === 1 ? namesText(named) : t('admin.stage.members', { count: approverIds.length });
+    named.length === 1
+      ? formatNames(named)
+      : t('admin.stage.members', { count: approverIds.length });
   const who = approverMode === 'manager' ? t('admin.stage.submittersManager') : members;
   const summary =
     minAmountMinor === null
@@ -75,7 +77,7 @@ export function StageCard({ stage, position, total, onMove, onEdit }: Props): Re
       {gone.length > 0 && (
         <Notice
           tone="orange"
-          message={t('admin.stage.gone', { count: gone.length, names: namesText(gone) })}
+          message={t('admin.stage.gone', { count: gone.length, names: formatNames(gone) })}
         />
       )}
     </Card>
