@@ -1,7 +1,13 @@
 /** The product's own words, which several areas use. */
 export const terms = {
   appName: 'Pocketback',
-  tab: { Home: 'Home', Inbox: 'Inbox', Dashboard: 'Dashboard', Settings: 'Settings' },
+  tab: {
+    Home: 'Home',
+    Inbox: 'Inbox',
+    Dashboard: 'Dashboard',
+    Activity: 'Activity',
+    Settings: 'Settings',
+  },
   type: { reimbursement: 'Reimbursement', advance: 'Advance' },
   role: { employee: 'Employee', approver: 'Approver', finance: 'Finance', admin: 'Admin' },
   method: { bank_transfer: 'Bank transfer', cash: 'Cash', payroll: 'Payroll', other: 'Other' },
