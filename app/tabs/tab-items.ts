@@ -47,7 +47,7 @@ export function useTabItems(): TabItem[] {
   };
 
   return TAB_NAMES.filter((name) => TABS[name].isVisibleTo(member)).map((name) => {
-    const label = name === 'Activity' ? t('activity.title') : t(`terms.tab.${name}`);
+    const label = t(`terms.tab.${name}`);
     const badge = badges[name];
     const accessibilityLabel = badge ? t('common.tabWithBadge', { label, badge }) : label;
     return { name, icon: TABS[name].icon, label, badge, accessibilityLabel };
