@@ -8,7 +8,15 @@ const EQUALITY_FIELDS: Record<string, string[]> = {
   fileChunks: ['uploadId', 'variant'],
   invites: ['managerEmail', 'operationId', 'orgId', 'usedBy'],
   members: ['active', 'managerId'],
-  requests: ['category', 'currentApproverIds', 'status', 'submitterId', 'type'],
+  requests: [
+    'category',
+    'currentApproverIds',
+    'hasOpenBalance',
+    'id',
+    'status',
+    'submitterId',
+    'type',
+  ],
 };
 
 function formatField({ fieldPath, order, arrayConfig }: IndexField): string {
