@@ -1,56 +1,98 @@
-import { useNavigation } from '@react-navigation/native';
-import CheckCheck from 'lucide-react-native/icons/check-check';
+import {
+  type NavigationProp,
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueueCard } from '@/components/requests/QueueCard';
 import { dotted, freshnessText } from '@/components/requests/wording';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { LiveList } from '@/components/ui/LiveList';
+import { Button } from '@/components/ui/Button';
+import { ChoicePills } from '@/components/ui/ChoicePills';
 import { Screen } from '@/components/ui/Screen';
-import { memberBucket, tallyOf } from '@/domain/totals';
-import { useInbox } from '@/lib/api/request-lists';
-import { useTotals } from '@/lib/api/totals';
+import { useInbox, useInboxTally } from '@/lib/api/inbox';
 import { moneyText } from '@/lib/format';
 import { useNow } from '@/lib/hooks/use-now';
-import { useMember, useOrganization } from '@/lib/stores/session';
+import { useOrganization } from '@/lib/stores/session';
 
-export function InboxScreen(): ReactElement {
+import { RequestSplitView } from '../requests/RequestSplitView';
+import { BulkResultDialog } from './BulkResultDialog';
+import { ReviewedList } from './ReviewedList';
+import { SelectionFooter } from './SelectionFooter';
+import { useBulkApproval } from './use-bulk-approval';
+import { useBulkSelection } from './use-bulk-selection';
+import { WaitingList } from './WaitingList';
+
+const LIST_NAMES = ['waiting', 'reviewed'] as const;
+
+/** `list` comes from the link, so it may be any string. */
+type Params = { list?: string } | undefined;
+
+export function InboxScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const { name, currency } = useOrganization();
+  const { setParams } = useNavigation<NavigationProp<{ Inbox: Params }>>();
+  const { name: organizationName, currency } = useOrganization();
   const now = useNow();
-  const requests = useInbox();
-  const { count, sum } = tallyOf(useTotals(memberBucket(useMember().id)).data, 'inbox');
+  const inbox = useInbox();
+  const tally = useInboxTally();
+  const selection = useBulkSelection(inbox);
+  const approval = useBulkApproval(selection);
+  const listName = route.params?.list === 'reviewed' ? 'reviewed' : 'waiting';
+  const canSelect = listName === 'waiting' && (inbox.data?.length ?? 0) > 1;
+
+  function formatSubtitle(): string {
+    if (selection.isActive) {
+      const amount = moneyText(selection.sumMinor, currency);
+      return t('requests.approveMany.summary', { count: selection.requests.length, amount });
+    }
+    const { count, sum } = tally;
+    const summary = t('requests.inbox.summary', { count, amount: moneyText(sum, currency) });
+    return dotted(
+      count > 0 ? summary : organizationName,
+      !inbox.isCurrent && freshnessText(inbox, now),
+    );
+  }
+
+  function showList(name: (typeof LIST_NAMES)[number]): void {
+    selection.stopSelecting();
+    setParams({ list: name === 'waiting' ? undefined : name });
+  }
+
+  const listSwitch = (
+    <ChoicePills
+      label={t('requests.inbox.list.label')}
+      options={LIST_NAMES.map((value) => ({ value, label: t(`requests.inbox.list.${value}`) }))}
+      value={listName}
+      onChange={showList}
+    />
+  );
+  const selectButton = (
+    <Button
+      variant="outline"
+      label={t(selection.isActive ? 'common.cancel' : 'requests.approveMany.select')}
+      disabled={approval.busy}
+      onPress={selection.isActive ? selection.stopSelecting : selection.startSelecting}
+    />
+  );
 
   return (
-    <Screen
-      title={t('terms.tab.Inbox')}
-      subtitle={dotted(
-        count > 0 ? t('requests.inbox.summary', { count, amount: moneyText(sum, currency) }) : name,
-        !requests.isCurrent && freshnessText(requests, now),
-      )}
-      scroll={false}
-    >
-      <LiveList
-        query={requests}
-        keyOf={({ id }) => id}
-        renderItem={(request) => (
-          <QueueCard
-            request={request}
-            ageMs={now - request.submittedAt}
-            onPress={() => navigate('Request', { requestId: request.id })}
-          />
+    <RequestSplitView>
+      <Screen
+        title={t('terms.tab.Inbox')}
+        subtitle={formatSubtitle()}
+        scroll={false}
+        actions={(canSelect || selection.isActive) && selectButton}
+        footer={selection.isActive && <SelectionFooter selection={selection} approval={approval} />}
+      >
+        {listName === 'waiting' ? (
+          <WaitingList inbox={inbox} selection={selection} header={listSwitch} />
+        ) : (
+          <ReviewedList header={listSwitch} />
         )}
-        empty={
-          <EmptyState
-            icon={CheckCheck}
-            tone="green"
-            title={t('requests.inbox.empty')}
-            message={t('requests.inbox.emptyHint')}
-          />
-        }
-      />
-    </Screen>
+        {approval.result && (
+          <BulkResultDialog result={approval.result} onClose={approval.clearResult} />
+        )}
+      </Screen>
+    </RequestSplitView>
   );
 }

@@ -3,34 +3,50 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { unique } from '@/domain/ids';
 import type { SubmittedRequest } from '@/domain/requests/request';
-import { dayText, durationText } from '@/lib/format';
+import { listVisibleWarnings } from '@/domain/requests/review-context';
+import { durationText } from '@/lib/format';
+import { useMember } from '@/lib/stores/session';
 
-import { RequestCard } from './RequestCard';
+import { NeededByPill } from './NeededByPill';
+import { type CardInteraction, RequestCard } from './RequestCard';
 import { amountText } from './wording';
 
-interface Props {
+interface Props extends CardInteraction {
   request: SubmittedRequest;
   subtitle?: string;
   ageMs: number;
-  onPress(): void;
+  /** The label of an additional pill. */
+  tag?: string;
 }
 
-/** A request that waits in line for a review or a payout: whose it is, how much and how long. */
-export function QueueCard({ request, subtitle, ageMs, onPress }: Props): ReactElement {
+/** A request that awaits a review or a payout, with its submitter, amount, age and warnings. */
+export function QueueCard({ request, subtitle, ageMs, tag, ...interaction }: Props): ReactElement {
   const { t } = useTranslation();
   const { submitterName, title, neededBy } = request;
+  const warnings = listVisibleWarnings(useMember(), request);
+  const warningLabels = unique(warnings.map(({ kind }) => t(`requests.warning.label.${kind}`)));
+  const hasPills = neededBy !== null || warningLabels.length > 0 || tag !== undefined;
+
   return (
     <RequestCard
+      {...interaction}
       leading={<Avatar name={submitterName} />}
       title={submitterName}
       subtitle={subtitle ?? title}
       amount={amountText(request)}
       aside={durationText(ageMs)}
-      onPress={onPress}
     >
-      {neededBy !== null && (
-        <Pill tone="gold" label={t('requests.inbox.advance', { day: dayText(neededBy) })} />
+      {hasPills && (
+        <Row wrap>
+          {neededBy !== null && <NeededByPill neededBy={neededBy} />}
+          {warningLabels.map((label) => (
+            <Pill key={label} tone="orange" label={label} />
+          ))}
+          {tag !== undefined && <Pill tone="navy" label={tag} />}
+        </Row>
       )}
     </RequestCard>
   );

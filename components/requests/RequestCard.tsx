@@ -2,18 +2,26 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 
-interface Props {
+export interface CardInteraction {
+  onPress(): void;
+  /** True if this request's detail is open beside the list. */
+  selected?: boolean;
+  /** If set, the card is a checkbox and `onPress` is not called. */
+  selection?: { checked: boolean; onChange(checked: boolean): void };
+}
+
+interface Props extends CardInteraction {
   leading: ReactNode;
   title: string;
   subtitle: string;
   amount: string;
-  /** Beneath the amount. */
+  /** Rendered below `amount`. */
   aside?: string;
-  onPress(): void;
   children?: ReactNode;
 }
 
@@ -25,21 +33,29 @@ export function RequestCard({
   amount,
   aside,
   onPress,
+  selected,
+  selection,
   children,
 }: Props): ReactElement {
   return (
-    <Card onPress={onPress}>
+    <Card
+      selected={selected}
+      checked={selection?.checked}
+      onPress={selection ? () => selection.onChange(!selection.checked) : onPress}
+    >
       <Row gap="md">
-        {leading}
+        <View style={styles.leading}>
+          {selection ? <CheckMark checked={selection.checked} /> : leading}
+        </View>
         <View style={styles.lines}>
           <View style={styles.line}>
-            <Text variant="strong" numberOfLines={2} style={styles.words}>
+            <Text variant="strong" numberOfLines={2} style={styles.text}>
               {title}
             </Text>
             <Text variant="strong">{amount}</Text>
           </View>
           <View style={styles.line}>
-            <Text variant="caption" soft numberOfLines={2} style={styles.words}>
+            <Text variant="caption" soft numberOfLines={2} style={styles.text}>
               {subtitle}
             </Text>
             {aside ? (
@@ -56,8 +72,9 @@ export function RequestCard({
 }
 
 const styles = StyleSheet.create({
+  leading: { minWidth: 40, minHeight: 40, alignItems: 'center', justifyContent: 'center' },
   lines: { flex: 1 },
-  // A very long amount drops to a line of its own, and is never cut short.
+  // A long amount wraps to its own line instead of being truncated.
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

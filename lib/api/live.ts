@@ -1,4 +1,4 @@
-import { hashKey, type QueryKey, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
 import {
   endAt,
   type Firestore,
@@ -7,18 +7,19 @@ import {
   query,
   type Query,
   startAt,
-  type Unsubscribe,
   where,
   type WhereFilterOp,
 } from 'firebase/firestore';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/services';
 import type { Instant } from '@/domain/days';
 import type { Path } from '@/domain/paths';
 
-import { type Listener, listenToDocument, listenToQuery } from './listen';
+import { useOnline } from '../hooks/use-online';
+import { listenToDocument, listenToQuery } from './listen';
 import { collectionAt, docAt } from './refs';
+import { useListener } from './use-listener';
 
 export const PAGE_SIZE = 20;
 
@@ -38,6 +39,12 @@ export interface LivePage<Row> extends Live<Row[]> {
   loadMore(): void;
 }
 
+export interface ResizablePage<Row> extends LivePage<Row> {
+  /** True from an increase of the limit until its first snapshot. False while offline. */
+  isLoadingMore: boolean;
+  loadUpTo(rowCount: number): void;
+}
+
 /** A query as plain data, which makes it its own cache key. */
 export interface ListSpec<Row> {
   path: Path<Row>;
@@ -55,7 +62,10 @@ interface LiveOptions {
   saved?: boolean;
 }
 
-export function buildQuery<Row extends object>(firestore: Firestore, spec: ListSpec<Row>): Query<Row> {
+export function buildQuery<Row extends object>(
+  firestore: Firestore,
+  spec: ListSpec<Row>,
+): Query<Row> {
   return query(
     collectionAt(firestore, spec.path),
     ...(spec.where ?? []).map((filter) => where(...filter)),
@@ -90,71 +100,51 @@ export function useLiveList<Row extends object>(
 }
 
 /**
- * One listener whose limit grows, so that a row moving between pages is never lost or shown twice.
- * Each growth reads the list again, so the limit doubles: that costs at most two reads a row.
+ * Uses one listener whose limit grows, so a row that moves between pages is neither lost nor
+ * duplicated. Each increase rereads the list, so the limit doubles: at most two reads per row.
  */
 export function useLivePage<Row extends object>(
   spec: ListSpec<Row>,
   options?: LiveOptions,
-): LivePage<Row> {
+): ResizablePage<Row> {
   const { firestore } = useServices();
-  const list = hashKey([spec]);
-  const [grown, setGrown] = useState({ list, size: PAGE_SIZE });
-  const size = grown.list === list ? grown.size : PAGE_SIZE;
+  const isOnline = useOnline();
+  const specKey = hashKey([spec]);
+  const [requested, setRequested] = useState({ specKey, rowLimit: PAGE_SIZE });
+  const rowLimit = requested.specKey === specKey ? requested.rowLimit : PAGE_SIZE;
 
-  const live = useListener<Row[]>({ ...options, queryKey: [spec.path, spec], size }, (listener) =>
-    listenToQuery(buildQuery(firestore, { ...spec, limit: size }), listener),
+  const { loadedRowLimit = PAGE_SIZE, ...live } = useListener<Row[]>(
+    { ...options, queryKey: [spec.path, spec], rowLimit, savedRows: PAGE_SIZE },
+    (listener) => listenToQuery(buildQuery(firestore, { ...spec, limit: rowLimit }), listener),
   );
-  const hasMore = (live.data?.length ?? 0) >= size;
-  const loadMore = (): void => {
-    if (hasMore) setGrown({ list, size: size * 2 });
+  const hasMore = (live.data?.length ?? 0) >= rowLimit;
+
+  function loadUpTo(rowCount: number): void {
+    if (hasMore && rowCount > rowLimit) setRequested({ specKey, rowLimit: rowCount });
+  }
+
+  return {
+    ...live,
+    hasMore,
+    isLoadingMore: isOnline && !live.error && loadedRowLimit < rowLimit,
+    loadMore: () => loadUpTo(rowLimit * 2),
+    loadUpTo,
   };
-  return { ...live, hasMore, loadMore };
 }
 
-/** Feeds React Query's cache from a listener for as long as the component is mounted. */
-function useListener<Data>(
-  { queryKey, size, saved = false }: LiveOptions & { queryKey: QueryKey; size?: number },
-  listen: (listener: Listener<Data>) => Unsubscribe | undefined,
-): Live<Data> {
-  const client = useQueryClient();
-  const { data, dataUpdatedAt } = useQuery<Data>({
-    queryKey,
-    queryFn: skipToken,
-    ...(saved && { gcTime: Infinity, meta: { saved, savedRows: size && PAGE_SIZE } }),
-  });
+/** Filters `page` on the device, and loads more rows until a full page passes `predicate`. */
+export function useFilteredPage<Row>(
+  page: ResizablePage<Row>,
+  predicate: (row: Row) => boolean,
+): ResizablePage<Row> {
+  const { hasMore, isLoadingMore, loadMore } = page;
+  const rows = page.data?.filter(predicate);
+  const needsMoreRows = hasMore && (rows?.length ?? 0) < PAGE_SIZE;
 
-  const [attempt, setAttempt] = useState(0);
-  const run = hashKey([queryKey, attempt]);
-  const [health, setHealth] = useState<{ run: string; isCurrent: boolean; error?: Error }>();
+  useEffect(() => {
+    if (needsMoreRows) loadMore();
+  }, [needsMoreRows, loadMore]);
 
-  const start = useEffectEvent(() => {
-    let isCurrent = false;
-    const report = (current: boolean, error?: Error): void => {
-      if (current !== isCurrent || error) setHealth({ run, isCurrent: current, error });
-      isCurrent = current;
-    };
-    return listen({
-      onData: (next) => {
-        client.setQueryData(queryKey, next);
-        report(true);
-      },
-      onBehind: () => {
-        // It was current until this moment, however long ago its last change was.
-        if (isCurrent) client.setQueryData<Data>(queryKey, (last) => last);
-        report(false);
-      },
-      onError: (error) => report(false, error),
-    });
-  });
-  useEffect(() => start(), [run, size]);
-
-  const { isCurrent = false, error = null } = health?.run === run ? health : {};
-  return {
-    data,
-    error,
-    isCurrent,
-    updatedAt: dataUpdatedAt || null,
-    retry: () => setAttempt(attempt + 1),
-  };
+  const isLoading = rows?.length === 0 && (needsMoreRows || isLoadingMore);
+  return { ...page, data: isLoading ? undefined : rows };
 }

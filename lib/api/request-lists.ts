@@ -19,19 +19,6 @@ export function useMyRequests(status?: Status): LivePage<StoredRequest> {
   );
 }
 
-/** Oldest first by submission, so that a delay at one stage is made up for at the next. */
-export function useInbox(): LivePage<SubmittedRequest> {
-  const { id, orgId } = useMember();
-  return useLivePage(
-    {
-      path: paths.requests<SubmittedRequest>(orgId),
-      where: [['inboxIds', 'array-contains', id]],
-      orderBy: ['submittedAt', 'asc'],
-    },
-    { saved: true },
-  );
-}
-
 export function useAwaitingPayout(): LivePage<SubmittedRequest> {
   return useLivePage(
     {

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { FormProblem } from '@/components/FormProblem';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { FormDialog } from '@/components/FormDialog';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { commentSchema, optionalCommentSchema } from '@/domain/requests/commands';
@@ -13,14 +10,13 @@ import { seenOf } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import { useCommand } from '@/lib/api/commands';
 import { submitForm, useCheckedForm } from '@/lib/hooks/use-checked-form';
-import { confirmDiscard } from '@/lib/stores/confirm';
 import { toast } from '@/lib/stores/toast';
 
 export type Decision = 'approve' | 'reject' | 'requestChanges';
 
 interface Props {
   decision: Decision;
-  /** The request as it was when the dialog opened, not its live copy. */
+  /** The revision that was on screen when the dialog opened. */
   request: SubmittedRequest;
   onClose(): void;
   onDecided(): void;
@@ -33,46 +29,34 @@ export function DecisionDialog({ decision, request, onClose, onDecided }: Props)
     z.object({ comment: decision === 'approve' ? optionalCommentSchema : commentSchema }),
     { comment: '' },
   );
-  const { control } = form;
-  const { isDirty } = useFormState({ control });
   const { reference, submitterName } = request;
 
-  async function decide({ comment }: { comment: string }): Promise<void> {
+  async function sendDecision({ comment }: { comment: string }): Promise<void> {
     await command.run({ ...seenOf(request), comment });
     toast(t(`requests.review.${decision}.done`, { reference, submitterName }));
     onClose();
     onDecided();
   }
 
-  async function cancel(): Promise<void> {
-    if (!command.busy && (!isDirty || (await confirmDiscard()))) onClose();
-  }
-
   return (
-    <Dialog
+    <FormDialog
       title={t(`requests.review.${decision}.title`)}
-      onClose={cancel}
-      actions={
-        <>
-          <Button variant="outline" label={t('common.cancel')} onPress={cancel} />
-          <Button
-            variant={decision === 'reject' ? 'danger' : 'main'}
-            label={t(`requests.review.${decision}.action`)}
-            busy={command.busy}
-            onPress={() => submitForm(form, decide)}
-          />
-        </>
-      }
+      form={form}
+      submit={{
+        variant: decision === 'reject' ? 'danger' : 'main',
+        label: t(`requests.review.${decision}.action`),
+        onPress: () => submitForm(form, sendDecision),
+      }}
+      onClose={onClose}
     >
       <Text soft>{t(`requests.review.${decision}.message`, { submitterName })}</Text>
       <TextField
-        control={control}
+        control={form.control}
         name="comment"
         label={t('requests.review.comment')}
         multiline
         autoFocus
       />
-      <FormProblem control={control} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilePane } from '@/components/files/FilePane';
 import { FileStrip } from '@/components/files/FileStrip';
 import { dotted } from '@/components/requests/wording';
 import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, useCanShowAside } from '@/components/ui/Screen';
 import type { Draft } from '@/domain/requests/draft';
 import { confirmAndDeleteDraft } from '@/lib/drafts/delete-draft';
 import { useDraftFiles } from '@/lib/drafts/use-draft-files';
@@ -20,8 +21,9 @@ export function DraftDetail({ draft, onBack }: { draft: Draft; onBack?(): void }
   const { navigate } = useNavigation();
   const files = useDraftFiles(draft.id, draft.attachmentIds);
   const saved = useSavedState(draft.id);
+  const canShowAside = useCanShowAside();
 
-  async function remove(): Promise<void> {
+  async function deleteDraft(): Promise<void> {
     if (await confirmAndDeleteDraft(draft)) onBack?.();
   }
 
@@ -30,9 +32,10 @@ export function DraftDetail({ draft, onBack }: { draft: Draft; onBack?(): void }
       title={t('requests.detail.notSubmitted')}
       subtitle={dotted(t(`terms.type.${draft.type}`), t(`editor.saved.${saved}`))}
       onBack={onBack}
+      aside={files.length > 0 && <FilePane files={files} />}
       footer={
         <>
-          <Button variant="danger" label={t('requests.actions.delete')} onPress={remove} />
+          <Button variant="danger" label={t('requests.actions.delete')} onPress={deleteDraft} />
           <Button
             label={t('requests.actions.edit')}
             onPress={() => navigate('Editor', { requestId: draft.id })}
@@ -41,7 +44,7 @@ export function DraftDetail({ draft, onBack }: { draft: Draft; onBack?(): void }
       }
     >
       <SummaryCard request={draft} />
-      {files.length > 0 && <FileStrip files={files} />}
+      {files.length > 0 && !canShowAside && <FileStrip files={files} />}
       <FieldsCard request={draft} />
     </Screen>
   );

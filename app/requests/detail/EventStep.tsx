@@ -1,6 +1,10 @@
 import Banknote from 'lucide-react-native/icons/banknote';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Send from 'lucide-react-native/icons/send';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -9,17 +13,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { dotted } from '@/components/requests/wording';
+import { FileStrip } from '@/components/files/FileStrip';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
-import type { Action, LogEvent } from '@/domain/requests/log';
-import { timeText } from '@/lib/format';
+import type { Action, LogEvent, SealedFile } from '@/domain/requests/log';
+import { useOrganization } from '@/lib/stores/session';
 
-import { DroppedFiles, Edits } from './Resubmission';
+import { formatEvent, listExclusiveFiles } from './event-texts';
 import { type StepLook, TimelineStep } from './TimelineStep';
 
-const LOOKS: Record<Action, StepLook> = {
+const ACTION_ICONS: Record<Action, StepLook> = {
   created: { icon: PencilLine, tone: 'grey' },
   submitted: { icon: Send, tone: 'green' },
   approved: { icon: Check, tone: 'green' },
@@ -29,50 +33,58 @@ const LOOKS: Record<Action, StepLook> = {
   withdrawn: { icon: Undo2, tone: 'grey' },
   paid: { icon: Banknote, tone: 'navy' },
   rerouted: { icon: Shuffle, tone: 'navy' },
+  reassigned: { icon: Shuffle, tone: 'navy' },
+  reminded: { icon: BellRing, tone: 'grey' },
+  commented: { icon: MessageSquareText, tone: 'navy' },
+  offset: { icon: ReceiptText, tone: 'navy' },
+  returned: { icon: HandCoins, tone: 'navy' },
+  payout_corrected: { icon: PencilLine, tone: 'navy' },
 };
 
 interface Props {
   event: LogEvent;
-  /** The whole log, to compare a submission with those before and after it. */
-  log: LogEvent[];
+  /** The whole log, to compare a snapshot with the previous and the next one. */
+  events: LogEvent[];
   continues: boolean;
 }
 
-export function EventStep({ event, log, continues }: Props): ReactElement {
+export function EventStep({ event, events, continues }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { action, stageName, actorName, at, comment, approverNames, snapshot } = event;
-  const submissions = log.filter((other) => other.snapshot);
-  const earlier = submissions.findLast(({ sequence }) => sequence < event.sequence)?.snapshot;
-  const later = submissions.find(({ sequence }) => sequence > event.sequence)?.snapshot;
+  const { title, caption, details } = formatEvent(event, events, useOrganization());
+  const removedFiles = listRemovedFiles(event, events);
 
   return (
     <TimelineStep
-      {...LOOKS[action]}
-      title={t(`requests.timeline.action.${action}`, { stageName: stageName ?? '' })}
-      caption={dotted(actorName ?? t('requests.timeline.automatic'), timeText(at))}
+      {...ACTION_ICONS[event.action]}
+      title={title}
+      caption={caption}
       continues={continues}
     >
-      {comment !== null && (
-        <View style={styles.bubble}>
-          <Text selectable>{comment}</Text>
+      {details.length > 0 && <Text variant="caption">{details.join('\n')}</Text>}
+      {event.comment !== null && (
+        <View style={styles.comment}>
+          <Text selectable>{event.comment}</Text>
         </View>
       )}
-      {approverNames && (
-        <Text variant="caption">
-          {approverNames.length > 0
-            ? t('requests.timeline.movedTo', { names: approverNames.join(', ') })
-            : t('requests.noApprover')}
-        </Text>
+      {removedFiles.length > 0 && (
+        <>
+          <Text variant="caption">{t('requests.timeline.droppedFiles')}</Text>
+          <FileStrip files={removedFiles} />
+        </>
       )}
-      {snapshot && earlier && <Edits before={earlier} after={snapshot} />}
-      {snapshot && later && <DroppedFiles before={snapshot} after={later} />}
     </TimelineStep>
   );
 }
 
+/** Lists the files in the event's snapshot that the next resubmission removed. */
+function listRemovedFiles({ snapshot, sequence }: LogEvent, events: LogEvent[]): SealedFile[] {
+  const next = events.find((other) => other.snapshot && other.sequence > sequence);
+  return snapshot && next?.snapshot ? listExclusiveFiles(snapshot, next.snapshot) : [];
+}
+
 const useStyles = themedStyles((palette) => ({
-  bubble: {
+  comment: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: space.md,

@@ -1,13 +1,17 @@
-import type { ReactElement } from 'react';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilePane } from '@/components/files/FilePane';
 import { FileStrip } from '@/components/files/FileStrip';
-import { PayoutSheet } from '@/components/requests/PayoutSheet';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, useCanShowAside } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useActionMenu } from '@/components/ui/use-action-menu';
 import { canReviewRequest } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import { useLogEvents } from '@/lib/api/log-events';
@@ -15,13 +19,17 @@ import { useMemberById } from '@/lib/api/members';
 import { useNow } from '@/lib/hooks/use-now';
 import { useMember } from '@/lib/stores/session';
 
-import { DecisionDialog } from './DecisionDialog';
+import { ActionDialog, type DialogState } from './ActionDialog';
 import { FieldsCard } from './FieldsCard';
+import { FilePlaceholders } from './FilePlaceholders';
 import { PayoutRecord } from './PayoutRecord';
+import { ResubmissionCard } from './ResubmissionCard';
+import { ReviewNotices } from './ReviewNotices';
 import { StatusNotes } from './StatusNotes';
 import { SummaryCard } from './SummaryCard';
 import { Timeline } from './Timeline';
 import { useActions } from './use-actions';
+import { useDirectCommands } from './use-direct-commands';
 import { useOvertaken } from './use-overtaken';
 
 interface Props {
@@ -32,27 +40,45 @@ interface Props {
 
 export function SubmittedDetail({ request, onBack, onReviewed }: Props): ReactElement {
   const { t } = useTranslation();
-  const member = useMember();
-  const now = useNow();
+  const canReview = canReviewRequest(useMember(), request, useNow());
+  const canShowAside = useCanShowAside();
+  const showMenu = useActionMenu();
   const log = useLogEvents(request);
   const events = log.data ?? [];
-  const files = events.findLast(({ snapshot }) => snapshot)?.snapshot?.files ?? [];
+  const files = events.findLast(({ snapshot }) => snapshot)?.snapshot?.files;
+  const hasFiles = request.attachmentIds.length > 0;
   const submitter = useMemberById(request.submitterId).data ?? null;
-  const { buttons, failure, form, openForm, closeForm } = useActions(
-    request,
-    submitter,
-    onReviewed,
-  );
-  const overtaken = useOvertaken(request, events);
-  const problem = overtaken && !form ? t('problems.alreadyUpdated') : failure;
+  const commands = useDirectCommands(request, onReviewed);
+  const [dialog, setDialog] = useState<DialogState | null>(null);
 
-  const footer = (problem !== null || buttons.length > 0) && (
+  function openDialog(action: DialogState['action']): void {
+    commands.clearError();
+    setDialog({ action, request });
+  }
+
+  const { buttons, menuItems } = useActions(request, { submitter, commands, openDialog });
+  const isStale = useOvertaken(request, events) && !dialog;
+  const errorMessage = isStale ? t('problems.alreadyUpdated') : commands.errorMessage;
+
+  const footer = (errorMessage !== null || buttons.length > 0) && (
     <>
-      {problem !== null && <Notice tone="red" message={problem} />}
+      {errorMessage !== null && <Notice tone="red" message={errorMessage} />}
       {buttons.map((button) => (
         <Button key={button.label} {...button} />
       ))}
     </>
+  );
+  const menuButton = menuItems.length > 0 && (
+    <IconButton
+      icon={EllipsisVertical}
+      label={t('requests.actions.more')}
+      onPress={() => showMenu(menuItems)}
+    />
+  );
+  const fileStrip = files ? (
+    <FileStrip files={files} />
+  ) : (
+    <FilePlaceholders attachmentIds={request.attachmentIds} />
   );
 
   return (
@@ -60,32 +86,30 @@ export function SubmittedDetail({ request, onBack, onReviewed }: Props): ReactEl
       title={request.reference}
       subtitle={t(`terms.type.${request.type}`)}
       onBack={onBack}
+      actions={menuButton}
+      aside={hasFiles && <FilePane files={files ?? []} />}
       footer={footer}
     >
       <SummaryCard request={request} />
       <StatusNotes request={request} events={events} submitter={submitter} />
-      {files.length > 0 && <FileStrip files={files} />}
+      <ReviewNotices request={request} />
+      {canReview && <ResubmissionCard events={events} />}
+      {hasFiles && !canShowAside && fileStrip}
       <FieldsCard request={request} />
       {request.status === 'paid' && <PayoutRecord request={request} />}
       <Section title={t('requests.timeline.title')}>
-        <QueryState query={log}>{() => <Timeline request={request} events={events} />}</QueryState>
-      </Section>
-      {canReviewRequest(member, request, now) && (
+        <QueryState query={log} skeletonRows={2}>
+          {() => <Timeline request={request} events={events} />}
+        </QueryState>
         <Button
           variant="link"
-          label={t('requests.review.addNote')}
-          onPress={() => openForm('approve')}
+          icon={MessageSquarePlus}
+          label={t('requests.comment.open')}
+          onPress={() => openDialog('comment')}
         />
-      )}
-
-      {form?.command === 'pay' && <PayoutSheet request={form.request} onClose={closeForm} />}
-      {form && form.command !== 'pay' && (
-        <DecisionDialog
-          decision={form.command}
-          request={form.request}
-          onClose={closeForm}
-          onDecided={onReviewed}
-        />
+      </Section>
+      {dialog && (
+        <ActionDialog {...dialog} onClose={() => setDialog(null)} onReviewed={onReviewed} />
       )}
     </Screen>
   );

@@ -8,17 +8,17 @@ import type { SubmittedRequest } from '@/domain/requests/request';
 
 import { EventStep } from './EventStep';
 import { TimelineStep } from './TimelineStep';
-import { useStepsToCome } from './use-steps-to-come';
+import { useUpcomingSteps } from './use-upcoming-steps';
 
 interface Props {
   request: SubmittedRequest;
   events: LogEvent[];
 }
 
-/** The request's log, and after it what has yet to happen. */
+/** The log events of `request`, followed by its current and remaining stages. */
 export function Timeline({ request, events }: Props): ReactElement {
   const { t } = useTranslation();
-  const toCome = useStepsToCome(request);
+  const upcomingSteps = useUpcomingSteps(request);
   return (
     <Card style={styles.card}>
       <View role="list" aria-label={t('requests.timeline.title')}>
@@ -26,15 +26,15 @@ export function Timeline({ request, events }: Props): ReactElement {
           <EventStep
             key={event.id}
             event={event}
-            log={events}
-            continues={event !== events.at(-1) || toCome.length > 0}
+            events={events}
+            continues={event !== events.at(-1) || upcomingSteps.length > 0}
           />
         ))}
       </View>
-      {toCome.length > 0 && (
+      {upcomingSteps.length > 0 && (
         <View role="list" aria-label={t('requests.timeline.later')}>
-          {toCome.map((step, index) => (
-            <TimelineStep key={index} {...step} continues={step !== toCome.at(-1)} />
+          {upcomingSteps.map((step, index) => (
+            <TimelineStep key={index} {...step} continues={step !== upcomingSteps.at(-1)} />
           ))}
         </View>
       )}

@@ -1,116 +1,112 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ComponentProps, useState } from 'react';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Button } from '@/components/ui/Button';
+import type { MenuItem } from '@/components/ui/use-action-menu';
 import type { Member } from '@/domain/organization/member';
 import {
+  canReassignRequest,
+  canReviewRequest,
+  canSendReminder,
+  isReminderThrottled,
   mayCloseAbandoned,
   mayEdit,
   mayPay,
-  canReviewRequest,
   mayWithdraw,
 } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import { useNow } from '@/lib/hooks/use-now';
-import { confirm } from '@/lib/stores/confirm';
 import { useMember } from '@/lib/stores/session';
-import { toast } from '@/lib/stores/toast';
 
-import type { Decision } from './DecisionDialog';
-import { useDirectCommands } from './use-direct-commands';
+import type { DialogState } from './ActionDialog';
+import type { DirectCommands } from './use-direct-commands';
 
 type ButtonProps = ComponentProps<typeof Button>;
 
-/** An open dialog or sheet, with the request as it was when its button was pressed. */
-interface OpenForm {
-  command: Decision | 'pay';
-  request: SubmittedRequest;
+interface Options {
+  submitter: Member | null;
+  commands: DirectCommands;
+  openDialog(action: DialogState['action']): void;
 }
 
-interface Actions {
-  buttons: ButtonProps[];
-  failure: string | null;
-  form: OpenForm | null;
-  openForm(command: OpenForm['command']): void;
-  closeForm(): void;
-}
-
-/** What this member can do with a request. A form or a failure outlives the button behind it. */
+/** Returns the footer buttons and the overflow menu items that the member may use on `request`. */
 export function useActions(
   request: SubmittedRequest,
-  submitter: Member | null,
-  onReviewed: () => void,
-): Actions {
+  { submitter, commands: { approval, withdrawal, reminder }, openDialog }: Options,
+): { buttons: ButtonProps[]; menuItems: MenuItem[] } {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const member = useMember();
   const now = useNow();
-  const { send, busy, failure, clearFailure } = useDirectCommands();
-  const [form, setForm] = useState<OpenForm | null>(null);
-  const { id: requestId, reference } = request;
+  const canReview = canReviewRequest(member, request, now);
+  const canRemind = canSendReminder(member, request);
+  const isReminded = isReminderThrottled(request, now);
+  const isAbandoned = submitter !== null && mayCloseAbandoned(member, request, submitter);
 
-  function openForm(command: OpenForm['command']): void {
-    clearFailure();
-    setForm({ command, request });
-  }
-
-  async function approve(): Promise<void> {
-    if (!(await send('approve', request))) return;
-    toast(t('requests.review.approve.done', { reference }));
-    onReviewed();
-  }
-
-  async function withdraw(): Promise<void> {
-    const agreed = await confirm({
-      title: t('requests.withdraw.title'),
-      message: t('requests.withdraw.message'),
-      action: t('requests.withdraw.action'),
-      destructive: true,
-    });
-    if (agreed && (await send('withdraw', request))) {
-      toast(t('requests.withdraw.done', { reference }));
-    }
-  }
-
-  const reviewing = canReviewRequest(member, request, now);
-  const abandoned = submitter !== null && mayCloseAbandoned(member, request, submitter);
-  const offers: (ButtonProps | false)[] = [
-    (reviewing || abandoned) && {
+  const buttons: (ButtonProps | false)[] = [
+    (canReview || isAbandoned) && {
       label: t('requests.review.reject.action'),
       variant: 'danger',
-      disabled: busy,
-      onPress: () => openForm('reject'),
+      disabled: approval.busy,
+      onPress: () => openDialog('reject'),
     },
-    reviewing &&
+    canReview &&
       submitter?.active !== false && {
         label: t('requests.review.requestChanges.action'),
         variant: 'outline',
-        disabled: busy,
-        onPress: () => openForm('requestChanges'),
+        disabled: approval.busy,
+        onPress: () => openDialog('requestChanges'),
       },
-    reviewing && { label: t('requests.review.approve.action'), busy, onPress: approve },
+    canReview && { ...approval, label: t('requests.review.approve.action') },
     mayWithdraw(member, request) && {
+      ...withdrawal,
       label: t('requests.withdraw.action'),
-      variant: 'outline',
-      busy,
-      onPress: withdraw,
+      variant: 'danger',
     },
+    canRemind &&
+      !canReview && {
+        ...reminder,
+        label: t(isReminded ? 'requests.reminder.sent' : 'requests.reminder.action'),
+        variant: 'outline',
+        icon: BellRing,
+        disabled: isReminded,
+      },
     mayEdit(member, request) && {
       label: t('requests.actions.resubmit'),
-      onPress: () => navigate('Editor', { requestId }),
+      onPress: () => navigate('Editor', { requestId: request.id }),
     },
     mayPay(member, request) && {
-      label: t('requests.payout.record'),
-      onPress: () => openForm('pay'),
+      label: t('requests.actions.pay'),
+      onPress: () => openDialog('pay'),
+    },
+  ];
+
+  const menuItems: (MenuItem | false)[] = [
+    canReview && {
+      label: t('requests.review.approve.title'),
+      icon: MessageSquareText,
+      onPress: () => openDialog('approve'),
+    },
+    // The three review buttons fill the footer.
+    canRemind &&
+      canReview && {
+        label: t('requests.reminder.others'),
+        icon: BellRing,
+        onPress: reminder.onPress,
+      },
+    canReassignRequest(member, request) && {
+      label: t('requests.reassign.action'),
+      icon: Shuffle,
+      onPress: () => openDialog('reassign'),
     },
   ];
 
   return {
-    buttons: offers.filter((offer) => offer !== false),
-    failure,
-    form,
-    openForm,
-    closeForm: () => setForm(null),
+    buttons: buttons.filter((button) => button !== false),
+    menuItems: menuItems.filter((item) => item !== false),
   };
 }

@@ -27,9 +27,55 @@ export const requests = {
 
   inbox: {
     summary: '{{count, number}} to review · {{amount}}',
-    advance: 'Advance · needed by {{day}}',
+    list: { label: 'List', waiting: 'Waiting for me', reviewed: 'Reviewed' },
+    onBehalfOf: 'For {{name}}',
     empty: 'Nothing to review.',
     emptyHint: 'Requests appear here as soon as they reach you.',
+    noneReviewed: 'No decisions yet',
+    noneReviewedHint: 'Requests that you approve, reject or send back are listed here.',
+  },
+
+  neededBy: {
+    later: 'Advance · needed by {{day}}',
+    soon_zero: 'Advance · needed today',
+    soon_one: 'Advance · needed tomorrow',
+    soon_other: 'Advance · needed in {{count}} days',
+    overdue_one: 'Advance · {{count}} day overdue',
+    overdue_other: 'Advance · {{count, number}} days overdue',
+  },
+
+  approveMany: {
+    select: 'Select',
+    selectAll: 'Select all',
+    clear: 'Clear',
+    summary: '{{count, number}} selected · {{amount}}',
+    leftOut_one: '{{count}} request with a warning isn’t selected.',
+    leftOut_other: '{{count, number}} requests with a warning aren’t selected.',
+    action_zero: 'Approve',
+    action: 'Approve {{count, number}}',
+    confirmTitle_one: 'Approve {{count}} request?',
+    confirmTitle_other: 'Approve {{count, number}} requests?',
+    confirmMessage: 'The total is {{amount}}. An approval can’t be undone.',
+    confirmWarnings_one: 'This includes {{count}} request with a warning.',
+    confirmWarnings_other: 'This includes {{count, number}} requests with a warning.',
+    done_one: 'You approved {{count}} request',
+    done_other: 'You approved {{count, number}} requests',
+    resultTitle: '{{approvedCount, number}} of {{totalCount, number}} approved',
+    resultMessage_one: 'You didn’t approve this one. Open it to see what happened.',
+    resultMessage_other: 'You didn’t approve these. Open one to see what happened.',
+  },
+
+  warning: {
+    label: {
+      duplicateFile: 'Possible duplicate',
+      duplicateExpense: 'Possible duplicate',
+      aboveCategoryLimit: 'Over the limit',
+      aboveReceiptTotal: 'More than the receipts',
+    },
+    duplicateFile: 'Same file as in {{reference}}',
+    duplicateExpense: 'Same person, date and amount as {{reference}}',
+    aboveCategoryLimit: 'Over this category’s limit of {{amount}}',
+    aboveReceiptTotal: 'More than the {{amount}} read from its receipts',
   },
 
   detail: {
@@ -41,6 +87,8 @@ export const requests = {
     stoppedAt: 'Ended at stage {{position}} of {{total}}',
     changes_requested: '{{actorName}} asked for changes: “{{comment}}”',
     rejected: '{{actorName}} rejected this: “{{comment}}”',
+    resubmitted: 'Since it was sent back',
+    delegated: '{{name}} is away. Your decision is logged as on their behalf.',
     howToWithdraw:
       'No longer needed? Only a pending request can be withdrawn, so resubmit it unchanged and then withdraw it.',
     abandoned: '{{name}} is no longer active and can’t resubmit this. An admin can reject it.',
@@ -53,10 +101,16 @@ export const requests = {
   field: {
     submitter: 'Submitted by',
     title: 'Title',
-    amountMinor: 'Amount',
+    amount: 'Amount',
     category: 'Category',
     expenseDate: 'Expense date',
     neededBy: 'Needed by',
+    merchant: 'Merchant',
+    originalAmount: 'Original amount',
+    impliedRate: 'Implied rate',
+    rateValue: '1 {{originalCurrency}} = {{rate}} {{currency}}',
+    tax: 'Tax included',
+    advance: 'Against advance',
     description: 'Description',
     createdAt: 'Created',
   },
@@ -73,8 +127,19 @@ export const requests = {
       withdrawn: 'Withdrawn',
       paid: 'Paid',
       rerouted: 'Rerouted · {{stageName}}',
+      reassigned: 'Reassigned · {{stageName}}',
+      reminded: 'Reminder sent · {{stageName}}',
+      commented: 'Comment',
+      offset: 'Offset by a claim',
+      returned: 'Money returned',
+      payout_corrected: 'Payout corrected',
     },
     automatic: 'Automatic',
+    onBehalfOf: '{{actorName}} on behalf of {{name}}',
+    offset: '{{amount}} accounted for by {{reference}}',
+    returned: '{{amount}} on {{day}}',
+    payoutDetail: { paidOn: 'Date', method: 'Method', reference: 'Reference' },
+    advanceChanged: 'Changed the advance that it is claimed against',
     movedTo: 'Moved to {{names}}',
     changed: '{{label}}: {{before}} → {{after}}',
     blank: '(empty)',
@@ -83,8 +148,10 @@ export const requests = {
     unchanged: 'Nothing was changed',
     droppedFiles: 'Attached then, and removed later:',
     changes: 'Changes',
+    payout: 'Payout',
     waitingFor: 'Waiting for {{names}}',
     waitingForYou: 'Waiting for you',
+    delegate: '{{delegateName}} (covering)',
     waitingForFinance: 'Waiting for finance',
     waitingForReview: 'Waiting for review',
     or: ' or ',
@@ -93,7 +160,36 @@ export const requests = {
     later: 'Still to come',
   },
 
-  actions: { edit: 'Edit', delete: 'Delete', resubmit: 'Edit and resubmit' },
+  actions: {
+    edit: 'Edit',
+    delete: 'Delete',
+    resubmit: 'Edit and resubmit',
+    copy: 'Copy to a new draft',
+    pay: 'Record payout',
+    more: 'More actions',
+  },
+
+  comment: {
+    open: 'Add a comment',
+    message: 'Everyone who can see this request can read it. It can’t be edited later.',
+    action: 'Send',
+  },
+
+  reminder: {
+    action: 'Remind',
+    others: 'Remind the other approvers',
+    sent: 'Reminded',
+    done: 'Reminder sent',
+  },
+
+  reassign: {
+    action: 'Reassign',
+    title: 'Reassign this request',
+    message: 'The person you choose takes over the {{stageName}} stage, for this request only.',
+    approver: 'New approver',
+    reason: 'Reason',
+    done: '{{reference}} was reassigned',
+  },
 
   withdraw: {
     action: 'Withdraw',
@@ -104,7 +200,6 @@ export const requests = {
 
   review: {
     comment: 'Comment',
-    addNote: 'Add a note to your approval',
     approve: {
       action: 'Approve',
       title: 'Approve with a note',

@@ -50,6 +50,16 @@ export class RequestPage {
     await this.submitDialog('Request changes', comment);
   }
 
+  async addComment(comment: string): Promise<void> {
+    await this.getButton('Add a comment').click();
+    await this.submitDialog('Send', comment);
+  }
+
+  async selectMenuItem(name: string): Promise<void> {
+    await this.getButton('More actions').click();
+    await this.getButton(name).click();
+  }
+
   async submitDialog(buttonName: string, comment: string): Promise<void> {
     await this.dialog.getByRole('textbox', { name: 'Comment' }).fill(comment);
     await this.getDialogButton(buttonName).click();
