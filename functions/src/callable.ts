@@ -22,14 +22,14 @@ const CODES: Partial<Record<Reason, FunctionsErrorCode>> = {
 
 export type Callable = CallableFunction<unknown, Promise<unknown>>;
 
-/** A callable whose refusals reach the app whole, in the error's `details`. */
-export function callable(
+/** Creates a callable that sends the `problems` of a thrown `Refusal` in the error's `details`. */
+export function createCallable(
   options: CallableOptions,
-  answer: (request: CallableRequest<unknown>) => Promise<unknown>,
+  handleRequest: (request: CallableRequest<unknown>) => Promise<unknown>,
 ): Callable {
   return onCall(options, async (request) => {
     try {
-      return await answer(request);
+      return await handleRequest({ ...request, data: replaceLoneSurrogates(request.data) });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const [code] = error.problems.map(({ reason }) => CODES[reason]);
@@ -38,4 +38,11 @@ export function callable(
       });
     }
   });
+}
+
+/** Text that was truncated inside an emoji is not valid UTF-8, and Firestore rejects the write. */
+function replaceLoneSurrogates(data: unknown): unknown {
+  return JSON.parse(JSON.stringify(data ?? null), (_key, value: unknown) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
 }

@@ -9,7 +9,7 @@ import { dayAt } from '@/domain/days';
 import { parseOrRefuse, refuse } from '@/domain/problems';
 
 import { accountHandlers } from './accounts/handlers';
-import { callable } from './callable';
+import { createCallable } from './callable';
 import { type Call, callerOf } from './caller';
 import { inviteHandlers } from './invites/handlers';
 import { organizationHandlers } from './organization/handlers';
@@ -26,7 +26,7 @@ const handlers: Handlers = {
   ...requestHandlers,
 };
 
-function run<Name extends CommandName>(
+export function runCommand<Name extends CommandName>(
   name: Name,
   input: unknown,
   call: Call,
@@ -35,11 +35,11 @@ function run<Name extends CommandName>(
 }
 
 /** One function serves every command, so that one warm instance spares them all a cold start. */
-export const command = callable({ memory: '512MiB' }, ({ auth, data }) => {
+export const command = createCallable({ memory: '512MiB' }, ({ auth, data }) => {
   if (!auth) refuse('signedOut');
   const { name, input, utcOffsetMinutes, ...ids } = parseOrRefuse(envelopeSchema, data);
   const now = Date.now();
-  return run(name, input, {
+  return runCommand(name, input, {
     ...ids,
     caller: callerOf(auth.token),
     utcOffsetMinutes,

@@ -3,7 +3,7 @@ import type { GlobalOptions } from 'firebase-functions/options';
 
 import { confirmReset, requestResetCode } from './accounts/reset';
 import { resetCodeKey } from './accounts/reset-codes';
-import { callable } from './callable';
+import { createCallable } from './callable';
 import { command } from './command';
 import type { MailSender } from './mail/mail-sender';
 import { deliverMail } from './mail/outbox';
@@ -27,10 +27,10 @@ export function createFunctions({
     media,
     readReceipt,
     rerouteRequests,
-    requestResetCode: callable({ secrets: [resetCodeKey, ...mailSecrets] }, ({ data }) =>
+    requestResetCode: createCallable({ secrets: [resetCodeKey, ...mailSecrets] }, ({ data }) =>
       requestResetCode(data, mailSender),
     ),
-    confirmReset: callable({ secrets: [resetCodeKey] }, ({ data }) => confirmReset(data)),
+    confirmReset: createCallable({ secrets: [resetCodeKey] }, ({ data }) => confirmReset(data)),
     sendQueuedMail: onDocumentCreated(
       // Caps concurrent SMTP connections, because an import queues up to 2,000 mails.
       {

@@ -3,12 +3,12 @@ import { parseStoragePath } from '@/domain/files/attachment';
 import { parseOrRefuse, refuse } from '@/domain/problems';
 import { readReceiptInputSchema } from '@/domain/receipts/reading';
 
-import { callable } from '../callable';
+import { createCallable } from '../callable';
 import { callerOf, requireMember } from '../caller';
 import { readAttachment } from './read-attachment';
 
 /** OCR is CPU-bound, so an instance takes one call at a time and `memory` covers one file. */
-export const readReceipt = callable(
+export const readReceipt = createCallable(
   { memory: '1GiB', cpu: 1, concurrency: 1, maxInstances: 20 },
   async ({ auth, data }) => {
     if (!auth) refuse('signedOut');
