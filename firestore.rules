@@ -149,7 +149,9 @@ service cloud.firestore {
         allow read: if canReadRequestData(resource.data);
         // A device looks before it first saves a draft.
         allow get: if isMember(orgId) && resource == null;
+        // The id pattern mirrors `idSchema`, since commands cannot address any other id.
         allow create: if isMember(orgId)
+          && requestId.matches('[A-Za-z0-9][\\w-]{0,127}')
           && isOwnDraft(request.resource.data)
           && request.resource.data.revision == 1
           && !exists(/databases/$(database)/documents/organizations/$(orgId)/tombstones/$(requestId));
