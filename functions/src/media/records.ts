@@ -7,7 +7,7 @@ import { refuse } from '@/domain/problems';
 import { mayRead, owns } from '@/domain/requests/permissions';
 import type { StoredRequest } from '@/domain/requests/request';
 
-import { transactUntilFirst } from '../requests/commit';
+import { runOptimisticTransaction } from '../requests/commit';
 import { doc, read } from '../store';
 
 export interface FileRecord extends Attachment {
@@ -76,7 +76,7 @@ export function changeFiles(
   work: (change: FileChange) => Promise<void>,
 ): Promise<void> {
   const ref = doc(ledgerOf(address), address.requestId);
-  return transactUntilFirst(async (tx) => {
+  return runOptimisticTransaction(async (tx) => {
     const [request, before] = await Promise.all([ownRequest(member, address, tx), ref.get()]);
     const removedIds = new Set(before.data()?.removedIds);
     await work({ tx, request, removedIds });

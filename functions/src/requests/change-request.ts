@@ -10,7 +10,7 @@ import type { Step } from '@/domain/step';
 
 import { getMailBatch } from '../activity/write-activity';
 import { type Call, stepOf } from '../caller';
-import { commitChange, readRequestVersionAndEvent, transactUntilFirst } from './commit';
+import { commitChange, readRequestVersionAndEvent, runOptimisticTransaction } from './commit';
 import { createMemberSource } from './member-source';
 
 export type ComputeChange<Request> = (
@@ -29,7 +29,7 @@ export function changeRequest(
   computeChange: ComputeChange<StoredRequest | null>,
 ): Promise<void> {
   const orgId = call.orgId ?? refuse('notMember');
-  return transactUntilFirst(async (tx) => {
+  return runOptimisticTransaction(async (tx) => {
     const [step, before] = await Promise.all([
       stepOf(call, tx),
       readRequestVersionAndEvent(orgId, requestId, call.operationId),

@@ -12,26 +12,35 @@ import { type MailBatch, writeActivity } from '../activity/write-activity';
 import { db, doc } from '../store';
 import { addToTotals } from './totals';
 
-// Racers that each read a request inside their transaction lock one another out for seconds. So
-// the request is read outside it, and written on condition that it has not changed since. A loser
-// learns that at once, reads again and decides again.
-
 const MAX_ATTEMPTS = 25;
-const OVERTAKEN: unknown[] = [
+const CONFLICT_CODES: unknown[] = [
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.NOT_FOUND,
 ];
 
-export async function transactUntilFirst(work: (tx: Transaction) => Promise<void>): Promise<void> {
+/**
+ * Runs `update` again whenever one of its write preconditions fails. Transactions that read one
+ * contended document block each other for seconds, so callers read it outside `tx` and write it
+ * with a `lastUpdateTime` precondition.
+ */
+export async function runOptimisticTransaction(
+  update: (tx: Transaction) => Promise<void>,
+): Promise<void> {
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
     try {
-      return await db.runTransaction(work);
+      return await db.runTransaction(update);
     } catch (error) {
-      if (!OVERTAKEN.includes((error as { code?: unknown }).code)) throw error;
+      if (!isWriteConflict(error)) throw error;
     }
   }
   refuse('alreadyUpdated');
+}
+
+function isWriteConflict(error: unknown): boolean {
+  const { code, message = '' } = error as { code?: unknown; message?: string };
+  // Firestore also uses FAILED_PRECONDITION for a query whose index is missing or still building.
+  return CONFLICT_CODES.includes(code) && !/requires .*index/.test(message);
 }
 
 /** A request as read without a lock. `updateTime` is the precondition for writing it. */

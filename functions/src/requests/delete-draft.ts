@@ -6,7 +6,7 @@ import { refuse } from '@/domain/problems';
 import { type Call, stepOf } from '../caller';
 import { deleteRequestFiles } from '../media/removal';
 import { doc, read } from '../store';
-import { transactUntilFirst } from './commit';
+import { runOptimisticTransaction } from './commit';
 
 /** A deleted draft's id stays taken, so that a second device cannot bring the draft back. */
 export const tombstones = (orgId: string): Path<{ deletedAt: Instant }> =>
@@ -20,18 +20,20 @@ export async function deleteDraft(
   await discardDraft({ orgId: actor.orgId, submitterId: actor.id, id: requestId }, now);
 }
 
-/** Safe to repeat, and to run for a draft that never reached the server. */
+/** Idempotent. Also writes the tombstone if the draft `id` was never synced. */
 export async function discardDraft(
   { orgId, submitterId, id }: { orgId: string; submitterId: string; id: string },
   now: Instant,
 ): Promise<void> {
-  const ref = doc(paths.requests(orgId), id);
-  await transactUntilFirst(async (tx) => {
-    const request = await read(ref, tx);
+  const requestRef = doc(paths.requests(orgId), id);
+  const tombstoneRef = doc(tombstones(orgId), id);
+  await runOptimisticTransaction(async (tx) => {
+    const [request, tombstone] = await Promise.all([read(requestRef, tx), read(tombstoneRef)]);
+    if (tombstone) return;
     if (request && request.submitterId !== submitterId) refuse('notFound');
     if (request && request.status !== 'draft') refuse('alreadyUpdated');
-    tx.delete(ref);
-    tx.set(doc(tombstones(orgId), id), { deletedAt: now });
+    tx.delete(requestRef);
+    tx.set(tombstoneRef, { deletedAt: now });
   });
   await deleteRequestFiles(orgId, id);
 }

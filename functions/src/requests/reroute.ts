@@ -13,7 +13,7 @@ import { loadRoutingMembers } from '@/domain/requests/routing-members';
 
 import { type MailBatch, queueDeferredMail } from '../activity/write-activity';
 import { collection, db, find } from '../store';
-import { commitChange, readRequestVersion, transactUntilFirst } from './commit';
+import { commitChange, readRequestVersion, runOptimisticTransaction } from './commit';
 import { createMemberSource } from './member-source';
 
 const PAGE_SIZE = 20;
@@ -75,7 +75,7 @@ async function rerouteQueryResults(query: Query, mailBatch: MailBatch): Promise<
 function rerouteById(requestId: string, mailBatch: MailBatch): Promise<void> {
   const { orgId } = mailBatch;
   const now = Date.now();
-  return transactUntilFirst(async (tx) => {
+  return runOptimisticTransaction(async (tx) => {
     const before = await readRequestVersion(orgId, requestId);
     if (before.request?.status !== 'pending') return;
     const source = createMemberSource(orgId, tx);

@@ -3,7 +3,7 @@ import type { SubmittedRequest } from '@/domain/requests/request';
 import { addReceiptWarning, type PossibleDuplicate } from '@/domain/requests/warnings';
 
 import { collection, doc, find, readMany } from '../store';
-import { readRequestVersion, transactUntilFirst } from './commit';
+import { readRequestVersion, runOptimisticTransaction } from './commit';
 
 const MAX_DUPLICATE_COUNT = 5;
 
@@ -23,7 +23,7 @@ export async function findPossibleDuplicates(
 
 /** Call after storing a receipt's reading, since its request may have been submitted meanwhile. */
 export function updateReceiptWarning(orgId: string, requestId: string): Promise<void> {
-  return transactUntilFirst(async (tx) => {
+  return runOptimisticTransaction(async (tx) => {
     const { request, updateTime } = await readRequestVersion(orgId, requestId);
     if (request?.status !== 'pending' && request?.status !== 'approved') return;
     const attachments = await readMany(
