@@ -44,7 +44,12 @@ export function SideBarItem({ item, compact, active, onPress }: Props): ReactEle
 }
 
 const useStyles = themedStyles((palette) => ({
-  item: { minHeight: CONTROL_HEIGHT, alignItems: 'center', borderRadius: radius.button },
+  item: {
+    minHeight: CONTROL_HEIGHT,
+    alignItems: 'center',
+    borderRadius: radius.button,
+    outlineOffset: -2,
+  },
   expanded: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.md },
   compact: { gap: space.xs, paddingVertical: space.md },
   active: { backgroundColor: palette.tones.gold.tint },

@@ -7,10 +7,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
 import { isReviewer, type Member, oversees } from '@/domain/organization/member';
-import { getInboxTally, memberBucket } from '@/domain/totals';
 import { useUnreadBadge } from '@/lib/api/activity';
-import { useTotals } from '@/lib/api/totals';
-import { useNow } from '@/lib/hooks/use-now';
+import { useInboxTally } from '@/lib/api/inbox';
 import { useMember } from '@/lib/stores/session';
 
 const TAB_NAMES = ['Home', 'Inbox', 'Dashboard', 'Activity', 'Settings'] as const;
@@ -39,10 +37,8 @@ export interface TabItem {
 export function useTabItems(): TabItem[] {
   const { t } = useTranslation();
   const member = useMember();
-  const now = useNow();
-  const memberTotals = useTotals(memberBucket(member.id));
   const badges: Partial<Record<TabName, string>> = {
-    Inbox: formatBadge(getInboxTally(memberTotals.data, now).count),
+    Inbox: formatBadge(useInboxTally().count),
     Activity: useUnreadBadge(),
   };
 

@@ -1,14 +1,12 @@
 import {
   type NavigationProp,
   type RouteProp,
-  useIsFocused,
   useNavigation,
   usePreventRemoveContext,
   useRoute,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
+import { useHardwareBack } from '@/lib/hooks/use-hardware-back';
 import { confirmDiscard } from '@/lib/stores/confirm';
 
 import { useIsSplit } from './SplitView';
@@ -51,17 +49,8 @@ export function useSplitSelection(): SplitSelection {
  */
 export function useDetailBack(): (() => void) | undefined {
   const { isSplit, selectedId, selectItem } = useSplitSelection();
-  const isFocused = useIsFocused();
   const coversList = !isSplit && selectedId !== undefined;
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !coversList || !isFocused) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      void selectItem(undefined);
-      return true;
-    });
-    return () => subscription.remove();
-  });
-
-  return coversList ? () => void selectItem(undefined) : undefined;
+  const closeDetail = (): void => void selectItem(undefined);
+  useHardwareBack(coversList, closeDetail);
+  return coversList ? closeDetail : undefined;
 }

@@ -1,6 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
 import { getCountFromServer } from 'firebase/firestore';
-import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/services';
 import { idSchema } from '@/domain/ids';
@@ -15,8 +14,8 @@ import {
   type ListSpec,
   type Live,
   type LivePage,
-  PAGE_SIZE,
   buildQuery,
+  useFilteredPage,
   useLiveDocument,
   useLiveList,
   useLivePage,
@@ -36,7 +35,7 @@ const CONDITIONS: Record<MemberFilter, Conditions> = {
   inactive: [['active', '==', false]],
 };
 
-/** Members by name. A search looks through everyone, whatever the filter. */
+/** Lists members by name. A non-blank `search` overrides `filter`. */
 export function useMemberPage(filter: MemberFilter, search: string): LivePage<Member> {
   const word = keyWordOf(search);
   const page = useLivePage({
@@ -44,16 +43,8 @@ export function useMemberPage(filter: MemberFilter, search: string): LivePage<Me
     where: word ? [['searchTerms', 'array-contains', word]] : CONDITIONS[filter],
     orderBy: ['sortName', 'asc'],
   });
-  const data = page.data?.filter((member) => matchesSearch(member, search));
-
-  // Firestore matches only one word, so the others can thin a page out before its end is reached.
-  const thin = page.hasMore && (data?.length ?? 0) < PAGE_SIZE;
-  const { loadMore } = page;
-  useEffect(() => {
-    if (thin) loadMore();
-  }, [thin, loadMore]);
-
-  return { ...page, data: thin && data?.length === 0 ? undefined : data };
+  // Firestore matches only one word, so the other words are matched on the client.
+  return useFilteredPage(page, (member) => matchesSearch(member, search));
 }
 
 /** Null when there is no such member, or no `id`. */
