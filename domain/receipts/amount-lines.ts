@@ -1,4 +1,5 @@
 import { minorDigits } from '../currencies';
+import { unique } from '../ids';
 import { maxAmountMinor } from '../money';
 import { type AmountKind, classifyLabel } from './labels';
 import { isSameColumn, type Row } from './rows';
