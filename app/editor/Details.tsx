@@ -11,9 +11,13 @@ import { TextField } from '@/components/ui/TextField';
 import type { Day } from '@/domain/days';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import type { Start } from '@/lib/drafts/edits';
+import { useSuggestedValues } from '@/lib/drafts/use-drafts';
 import { useOrganization } from '@/lib/stores/session';
 
+import { AdvanceField } from './AdvanceField';
 import { ExtraOffer } from './ExtraOffer';
+import { OptionalAmounts } from './OptionalAmounts';
+import { SumOffer } from './SumOffer';
 import type { DraftForm } from './use-draft-form';
 
 interface Props {
@@ -26,7 +30,10 @@ interface Props {
 export function Details({ start, form, today, sentBack }: Props): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
-  const { type, category } = start.form;
+  const { type, category, originalAmount } = start.form;
+  const isReimbursement = type === 'reimbursement';
+  const isForeign = isReimbursement && originalAmount !== '';
+  const suggested = useSuggestedValues(start.id);
   const categories = useOrganization()
     .categories.filter(
       ({ id, archived }) => !archived || [category, sentBack?.category].includes(id),
@@ -42,8 +49,12 @@ export function Details({ start, form, today, sentBack }: Props): ReactElement {
           name="amount"
           label={t('editor.amount')}
           currency={start.currency}
+          hint={
+            isForeign ? t('editor.foreign.amountHint', { currency: start.currency }) : undefined
+          }
           onSubmitEditing={() => form.setFocus('title')}
         />
+        {isReimbursement && <SumOffer start={start} />}
         {sentBack && <ExtraOffer start={start} form={form} request={sentBack} />}
         <TextField
           control={control}
@@ -56,6 +67,7 @@ export function Details({ start, form, today, sentBack }: Props): ReactElement {
             control={control}
             name="category"
             label={t('editor.category')}
+            hint={suggested.category && t('editor.reading.lastCategory')}
             options={categories}
           />
           <DayField
@@ -66,6 +78,7 @@ export function Details({ start, form, today, sentBack }: Props): ReactElement {
             {...(type === 'advance' ? { min: today } : { max: today })}
           />
         </FieldRow>
+        {isReimbursement && <AdvanceField start={start} form={form} />}
         <TextField
           multiline
           control={control}
@@ -73,6 +86,7 @@ export function Details({ start, form, today, sentBack }: Props): ReactElement {
           label={t('editor.description')}
           placeholder={t('editor.optional')}
         />
+        {isReimbursement && <OptionalAmounts start={start} form={form} />}
       </Card>
     </Section>
   );

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { dayAt } from '@/domain/days';
-import { type Draft, requestFormSchema } from '@/domain/requests/draft';
+import { type Draft, createRequestFormSchema } from '@/domain/requests/draft';
 import { REQUEST_TYPES, type StoredRequest } from '@/domain/requests/request';
 import { confirmAndDeleteDraft } from '@/lib/drafts/delete-draft';
 import { editDraft, type Start } from '@/lib/drafts/edits';
@@ -23,8 +23,10 @@ import { useOrganization } from '@/lib/stores/session';
 
 import { Details } from './Details';
 import { Receipts } from './Receipts';
+import { RoutePreview } from './RoutePreview';
 import { ReviewerComment, SentBackNote } from './SentBack';
 import { useAttach } from './use-attach';
+import { useCameraLaunch } from './use-camera-launch';
 import { useDraftForm } from './use-draft-form';
 import { useShowRequest } from './use-show-request';
 import { useSubmit } from './use-submit';
@@ -47,9 +49,10 @@ export function Editor({ start, request }: Props): ReactElement {
   const scroll = useRef<ScrollView>(null);
 
   const sentBack = request?.status === 'changes_requested' ? request : undefined;
-  const schema = requestFormSchema({ organization, today, previous: sentBack }, deviceLocale);
+  const schema = createRequestFormSchema({ organization, today, previous: sentBack }, deviceLocale);
   const form = useDraftForm(start, schema);
   const attach = useAttach(start);
+  useCameraLaunch(attach);
   const { submit, busy } = useSubmit({ start, form, schema, sentBack });
   const waiting = start.files?.filter(({ uploaded }) => !uploaded).length ?? 0;
 
@@ -125,6 +128,7 @@ export function Editor({ start, request }: Props): ReactElement {
       )}
       <Receipts start={start} form={form} attach={attach} />
       <Details start={start} form={form} today={today} sentBack={sentBack} />
+      <RoutePreview start={start} sentBack={sentBack} />
       {sentBack && <SentBackNote request={sentBack} edited={!!start.edited} />}
     </Screen>
   );

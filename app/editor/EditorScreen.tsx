@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { idSchema } from '@/domain/ids';
 import { mayEdit } from '@/domain/requests/permissions';
-import { blankStart, startFrom } from '@/lib/drafts/edits';
+import { createBlankStart, createStartFromRequest } from '@/lib/drafts/edits';
 import { isUnsynced } from '@/lib/drafts/local-draft';
 import { useLocalDraft, useRequestOrDraft } from '@/lib/drafts/use-drafts';
 import { useGoBack } from '@/lib/hooks/use-go-back';
@@ -21,10 +21,11 @@ import { useDrafts } from '@/lib/stores/drafts';
 import { useMember, useOrganization } from '@/lib/stores/session';
 
 import { Editor } from './Editor';
+import type { EditorParams } from './use-camera-launch';
 import { useShowRequest } from './use-show-request';
 
 /** Works out what there is to edit under this id: nothing yet, a draft, or a request sent back. */
-export function EditorScreen({ route }: StaticScreenProps<{ requestId: string }>): ReactElement {
+export function EditorScreen({ route }: StaticScreenProps<EditorParams>): ReactElement {
   const { requestId } = route.params;
   const { t } = useTranslation();
   const member = useMember();
@@ -43,8 +44,10 @@ export function EditorScreen({ route }: StaticScreenProps<{ requestId: string }>
     if (closed) showRequest();
   }, [closed]);
 
-  if (request && !closed) return <Editor start={local ?? startFrom(request)} request={request} />;
-  if (startsBlank && !local) return <Editor start={blankStart(requestId, member, organization)} />;
+  if (request && !closed)
+    return <Editor start={local ?? createStartFromRequest(request)} request={request} />;
+  if (startsBlank && !local)
+    return <Editor start={createBlankStart(requestId, member, organization)} />;
   return (
     <Screen title={t('editor.heading.draft')} onBack={goBack}>
       <QueryState query={live}>{() => <Skeleton />}</QueryState>

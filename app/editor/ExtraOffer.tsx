@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { parseAmount, typedAmount } from '@/domain/money';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import { amountCeiling } from '@/domain/requests/stages';
-import { blankStart, editDraft, type Start } from '@/lib/drafts/edits';
+import { createBlankStart, editDraft, type Start } from '@/lib/drafts/edits';
 import { moneyText } from '@/lib/format';
 import { deviceLocale } from '@/lib/locale';
 import { newId } from '@/lib/new-id';
@@ -35,10 +35,17 @@ export function ExtraOffer({ start, form, request }: Props): ReactElement | null
   if (!refused || !amount.ok || amount.amountMinor <= maxMinor) return null;
   const extraMinor = amount.amountMinor - maxMinor;
 
-  function split(): void {
-    const extra = blankStart(newId(), member, organization);
+  function splitRequest(): void {
+    const extra = createBlankStart(newId(), member, organization);
     const extraAmount = typedAmount(extraMinor, currency, deviceLocale);
-    void editDraft(extra, { ...start.form, amount: extraAmount, attachmentIds: [] });
+    void editDraft(extra, {
+      ...start.form,
+      amount: extraAmount,
+      attachmentIds: [],
+      originalAmount: '',
+      originalCurrency: '',
+      tax: '',
+    });
     void editDraft(start, { amount: typedAmount(maxMinor, currency, deviceLocale) });
     navigation.dispatch(StackActions.push('Editor', { requestId: extra.id }));
   }
@@ -50,7 +57,7 @@ export function ExtraOffer({ start, form, request }: Props): ReactElement | null
         kept: moneyText(maxMinor, currency),
         extra: moneyText(extraMinor, currency),
       })}
-      action={{ label: t('editor.sentBack.claimExtra'), onPress: split }}
+      action={{ label: t('editor.sentBack.claimExtra'), onPress: splitRequest }}
     />
   );
 }

@@ -19,7 +19,9 @@ import { confirm } from '@/lib/stores/confirm';
 import { useDrafts } from '@/lib/stores/drafts';
 
 import { AddTile } from './AddTile';
+import { ReadingNotice } from './ReadingNotice';
 import { ReceiptTile } from './ReceiptTile';
+import { SplitOffer } from './SplitOffer';
 import type { Attach } from './use-attach';
 import type { DraftForm } from './use-draft-form';
 
@@ -42,7 +44,7 @@ export function Receipts({ start, form, attach }: Props): ReactElement {
     if (place === 'server' || !upload || !('problem' in upload)) return [];
     return t('editor.files.problem', { name, cause: problemText(upload.problem) });
   });
-  const problems = [...(attach.refusals ?? []), ...failures];
+  const problems = [...(attach.errorMessages ?? []), ...failures];
 
   async function remove({ id, fileName }: ListedFile): Promise<void> {
     const agreed = await confirm({
@@ -72,7 +74,7 @@ export function Receipts({ start, form, attach }: Props): ReactElement {
               label={t(`editor.files.add.${type}`)}
               alone={files.length === 0}
               busy={attach.busy}
-              onChoose={attach.from}
+              onChoose={attach.pickFiles}
             />
           )}
         </Row>
@@ -82,15 +84,19 @@ export function Receipts({ start, form, attach }: Props): ReactElement {
           </Text>
         )}
         {problems.length > 0 && <Notice tone="red" message={problems.join('\n')} />}
-        {attach.camera && (
+        {type === 'reimbursement' && attach.firstPickResults && (
+          <SplitOffer start={start} pickResults={attach.firstPickResults} />
+        )}
+        <ReadingNotice requestId={start.id} />
+        {attach.cameraError && (
           <ButtonRow>
-            <Notice tone="orange" message={t(`editor.camera.${attach.camera}`)} />
+            <Notice tone="orange" message={t(`editor.camera.${attach.cameraError}`)} />
             <Button
               variant="outline"
               label={t('editor.files.file')}
-              onPress={() => attach.from('file')}
+              onPress={() => attach.pickFiles('file')}
             />
-            {attach.camera === 'denied' && (
+            {attach.cameraError === 'denied' && (
               <Button
                 variant="link"
                 label={t('editor.camera.settings')}

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
-import { FORM_FIELDS, type RequestForm } from '@/domain/requests/draft';
+import { listChangedFields, type RequestForm } from '@/domain/requests/draft';
 import type { RequestFields } from '@/domain/requests/fields';
 import { editDraft, latestOf, type Start } from '@/lib/drafts/edits';
 import { useCheckedForm } from '@/lib/hooks/use-checked-form';
@@ -18,7 +18,9 @@ export function useDraftForm(start: Start, schema: DraftSchema): DraftForm {
   const form = useCheckedForm(schema, start.form);
 
   const save = useEffectEvent((values: RequestForm, name?: string) => {
-    const field = changedFields(values, latestOf(start).form).find((changed) => changed === name);
+    const field = listChangedFields(values, latestOf(start).form).find(
+      (changed) => changed === name,
+    );
     if (field) void editDraft(start, { [field]: values[field] });
   });
   useEffect(
@@ -32,14 +34,10 @@ export function useDraftForm(start: Start, schema: DraftSchema): DraftForm {
 
   useEffect(() => {
     const saved = latestOf(start).form;
-    for (const field of changedFields(form.getValues(), saved)) {
+    for (const field of listChangedFields(form.getValues(), saved)) {
       form.setValue(field, saved[field], { shouldValidate: form.getFieldState(field).invalid });
     }
   }, [form, start]);
 
   return form;
-}
-
-function changedFields(left: RequestForm, right: RequestForm): (keyof RequestForm)[] {
-  return FORM_FIELDS.filter((field) => String(left[field]) !== String(right[field]));
 }

@@ -7,10 +7,11 @@ import { parseOrRefuse } from '@/domain/problems';
 import { seenOf } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import { useCommand } from '@/lib/api/commands';
-import { whenAttached } from '@/lib/drafts/attach-files';
+import { waitForAttachments } from '@/lib/drafts/attach-files';
 import { latestOf, type Start } from '@/lib/drafts/edits';
 import { syncNow } from '@/lib/drafts/engine';
 import { forgetDraft } from '@/lib/drafts/forget-drafts';
+import { stopSuggestions } from '@/lib/drafts/readings';
 import { submitForm } from '@/lib/hooks/use-checked-form';
 import { useOnline } from '@/lib/hooks/use-online';
 import { problemText } from '@/lib/i18n/problem-text';
@@ -45,9 +46,10 @@ export function useSubmit({ start, form, schema, sentBack }: Options): Submit {
     if (online) form.clearErrors('root');
   }, [form, online]);
 
-  async function send(): Promise<void> {
+  async function sendRequest(): Promise<void> {
+    stopSuggestions(start.id);
     await syncNow(start.id);
-    // Read again, because the person may have typed on while the files went up.
+    // Reread, because the user may have edited the draft during the uploads.
     const draft = latestOf(start);
     if (draft.id !== start.id) return;
     const fields = parseOrRefuse(schema, draft.form);
@@ -56,7 +58,7 @@ export function useSubmit({ start, form, schema, sentBack }: Options): Submit {
     else await first.run({ requestId: start.id, fields });
     toast(t('editor.submitted'));
     showRequest();
-    // Anything added even later is left for the next sync, which keeps it as a draft.
+    // An edit made during the command is kept, and the next sync forks it into a new draft.
     if (latestOf(draft).form === draft.form) void forgetDraft(draft);
   }
 
@@ -69,8 +71,8 @@ export function useSubmit({ start, form, schema, sentBack }: Options): Submit {
   async function submit(): Promise<void> {
     Keyboard.dismiss();
     setBusy(true);
-    await whenAttached();
-    await submitForm(form, () => send().catch(tellIfGone));
+    await waitForAttachments();
+    await submitForm(form, () => sendRequest().catch(tellIfGone));
     setBusy(false);
 
     if (!online) form.setError('root', { message: problemText({ reason: 'offline' }) });

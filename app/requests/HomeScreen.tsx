@@ -3,6 +3,7 @@ import {
   type StaticScreenProps,
   useNavigation,
 } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -16,6 +17,7 @@ import { ChoicePills, type Option } from '@/components/ui/ChoicePills';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
 import { LiveList } from '@/components/ui/LiveList';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { type Status, STATUSES, type StoredRequest } from '@/domain/requests/request';
 import { useMyRequests } from '@/lib/api/request-lists';
@@ -24,6 +26,7 @@ import { useNow } from '@/lib/hooks/use-now';
 import { newId } from '@/lib/new-id';
 import { useOrganization } from '@/lib/stores/session';
 
+import { MyAdvances } from './MyAdvances';
 import { MyRequestCard } from './MyRequestCard';
 import { OwedHero } from './OwedHero';
 
@@ -61,11 +64,19 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
       icon={Wallet}
       scroll={false}
       fab={
-        <Fab
-          icon={Plus}
-          label={t('requests.home.new')}
-          onPress={() => navigate('Editor', { requestId: newId() })}
-        />
+        <Row>
+          <Fab
+            variant="outline"
+            icon={Camera}
+            label={t('editor.home.scan')}
+            onPress={() => navigate('Editor', { requestId: newId(), source: 'camera' })}
+          />
+          <Fab
+            icon={Plus}
+            label={t('requests.home.new')}
+            onPress={() => navigate('Editor', { requestId: newId() })}
+          />
+        </Row>
       }
     >
       <LiveList
@@ -78,6 +89,7 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
           <>
             <OwedHero />
             <NextSteps />
+            <MyAdvances />
             <ChoicePills
               label={t('requests.home.filter')}
               options={filters}

@@ -14,15 +14,16 @@ import { useTotals } from '@/lib/api/totals';
 import { moneyText } from '@/lib/format';
 import { useMember, useOrganization } from '@/lib/stores/session';
 
-/** What the organization owes this member, what it is still reviewing, and what it has paid. */
+/** The member's totals: approved, in review, and open advances (or paid, if none is open). */
 export function OwedHero(): ReactElement {
   const { t } = useTranslation();
   const { currency } = useOrganization();
   const { data: tallies } = useTotals(memberBucket(useMember().id));
+  const openAdvances = tallyOf(tallies, 'openAdvances');
 
-  function total(...statuses: SubmittedStatus[]): string {
+  function formatTotal(...statuses: SubmittedStatus[]): string {
     if (!tallies) return NO_FIGURE;
-    const sum = statuses.reduce((soFar, status) => soFar + tallyOf(tallies, status).sum, 0);
+    const sum = statuses.reduce((subtotal, status) => subtotal + tallyOf(tallies, status).sum, 0);
     return moneyText(sum, currency);
   }
 
@@ -34,12 +35,22 @@ export function OwedHero(): ReactElement {
           {t('requests.home.owed')}
         </Text>
         <Text variant="display" style={styles.figure}>
-          {total('approved')}
+          {formatTotal('approved')}
         </Text>
       </View>
       <Row wrap gap="md">
-        <Figure label={t('requests.home.inReview')} value={total('pending', 'changes_requested')} />
-        <Figure label={t('requests.home.received')} value={total('paid')} />
+        <Figure
+          label={t('requests.home.inReview')}
+          value={formatTotal('pending', 'changes_requested')}
+        />
+        {openAdvances.count > 0 ? (
+          <Figure
+            label={t('editor.home.toSettle', { count: openAdvances.count })}
+            value={moneyText(openAdvances.sum, currency)}
+          />
+        ) : (
+          <Figure label={t('requests.home.received')} value={formatTotal('paid')} />
+        )}
       </Row>
     </LinearGradient>
   );

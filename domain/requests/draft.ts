@@ -1,21 +1,26 @@
 import * as z from 'zod';
 
 import { type Day, dayOrNull, type Instant } from '../days';
-import { parseAmount, typedAmount } from '../money';
+import { amountProblems, parseAmount, typedAmount } from '../money';
+import type { Member } from '../organization/member';
 import { openCategories, type Organization } from '../organization/organization';
 import { type Problem, reportProblems } from '../problems';
 import { type FieldContext, listFieldProblems, fieldsSchema, type RequestFields } from './fields';
+import { owns } from './permissions';
 import { REQUEST_TYPES, type StoredRequest } from './request';
 
+interface DraftFields extends Omit<RequestFields, 'amountMinor'> {
+  /** Null if the typed amount cannot be parsed. */
+  amountMinor: number | null;
+}
+
 /** A request that its submitter is still writing: private, possibly incomplete, and theirs to save. */
-export interface Draft extends Omit<RequestFields, 'amountMinor'> {
+export interface Draft extends DraftFields {
   id: string;
   orgId: string;
   submitterId: string;
   status: 'draft';
   currency: string;
-  /** Null until `amountText` can be read. */
-  amountMinor: number | null;
   amountText: string;
   originalAmountText: string;
   taxText: string;
@@ -34,26 +39,71 @@ const formShape = z.object({
   neededBy: z.string(),
   description: z.string(),
   attachmentIds: z.array(z.string()),
+  advanceId: z.string(),
+  originalAmount: z.string(),
+  originalCurrency: z.string(),
+  tax: z.string(),
+  /** Has no input. It is the `getMerchantKey` of the receipt's merchant. */
+  merchant: z.string(),
 });
 
 /** The editor's values, exactly as typed. */
 export type RequestForm = z.infer<typeof formShape>;
 
-export const FORM_FIELDS = formShape.keyof().options;
+const FORM_FIELDS = formShape.keyof().options;
 
-/** Reads the editor's values into fields, refusing them for the reasons that the server would. */
-export function requestFormSchema(
+export function listChangedFields(left: RequestForm, right: RequestForm): (keyof RequestForm)[] {
+  return FORM_FIELDS.filter((field) => String(left[field]) !== String(right[field]));
+}
+
+/** Converts the typed values to fields. A value that is blank or cannot be parsed becomes null. */
+export function parseForm(form: RequestForm, currency: string, locale: string): DraftFields {
+  const { amount, originalAmount, tax, ...otherValues } = form;
+  // The currency picker has no empty option, so clearing `originalAmount` clears both fields.
+  const originalCurrency = originalAmount.trim() === '' ? null : form.originalCurrency || null;
+
+  function parseMinorUnits(text: string, textCurrency: string): number | null {
+    const parsed = parseAmount(text, textCurrency, locale);
+    return parsed.ok ? parsed.amountMinor : null;
+  }
+
+  return {
+    ...otherValues,
+    amountMinor: parseMinorUnits(amount, currency),
+    expenseDate: dayOrNull(form.expenseDate),
+    neededBy: dayOrNull(form.neededBy),
+    advanceId: form.advanceId || null,
+    originalAmountMinor: originalCurrency
+      ? parseMinorUnits(originalAmount, originalCurrency)
+      : null,
+    originalCurrency,
+    taxMinor: parseMinorUnits(tax, currency),
+    merchant: form.merchant || null,
+  };
+}
+
+/** Parses the editor's values and validates them with the rules that the server applies. */
+export function createRequestFormSchema(
   context: FieldContext,
   locale: string,
 ): z.ZodType<RequestFields, RequestForm> {
-  return formShape.transform(({ amount: amountText, ...form }, issues) => {
-    const amount = parseAmount(amountText, context.organization.currency, locale);
-    const fields = fieldsSchema.parse({
-      ...form,
-      amountMinor: amount.ok ? amount.amountMinor : 0,
-      expenseDate: dayOrNull(form.expenseDate),
-      neededBy: dayOrNull(form.neededBy),
-    });
+  const { currency } = context.organization;
+
+  function listParseProblems(text: string, textCurrency: string, field: string): Problem[] {
+    if (text.trim() === '' || textCurrency === '') return [];
+    return amountProblems(parseAmount(text, textCurrency, locale), textCurrency, field);
+  }
+
+  return formShape.transform((form, issues) => {
+    const parsed = parseForm(form, currency, locale);
+    const fields = fieldsSchema.parse({ ...parsed, amountMinor: parsed.amountMinor ?? 0 });
+    if (form.type === 'reimbursement') {
+      reportProblems(issues, [
+        ...listParseProblems(form.originalAmount, form.originalCurrency, 'originalAmount'),
+        ...listParseProblems(form.tax, currency, 'tax'),
+      ]);
+    }
+    const amount = parseAmount(form.amount, currency, locale);
     reportProblems(issues, listFieldProblems(fields, context, amount));
     return fields;
   });
@@ -62,6 +112,8 @@ export function requestFormSchema(
 // As in firestore.rules: far above a submission's limits, so that a long paste can be trimmed later.
 const DRAFT_LENGTHS = [
   ['amount', 1000],
+  ['originalAmount', 1000],
+  ['tax', 1000],
   ['title', 1000],
   ['description', 20_000],
 ] as const;
@@ -75,7 +127,7 @@ export function draftProblems(form: RequestForm): Problem[] {
   }));
 }
 
-export function blankForm(organization: Organization, today: Day): RequestForm {
+export function createBlankForm(organization: Organization, today: Day): RequestForm {
   return {
     type: 'reimbursement',
     title: '',
@@ -85,21 +137,48 @@ export function blankForm(organization: Organization, today: Day): RequestForm {
     neededBy: '',
     description: '',
     attachmentIds: [],
+    advanceId: '',
+    originalAmount: '',
+    originalCurrency: '',
+    tax: '',
+    merchant: '',
   };
 }
 
-export function formOf(request: StoredRequest, locale: string): RequestForm {
-  const { type, title, category, description, attachmentIds, amountMinor, currency } = request;
-  const unread = request.status === 'draft' ? request.amountText : '';
+export function createForm(request: StoredRequest, locale: string): RequestForm {
+  const { type, title, category, description, attachmentIds, currency, originalCurrency } = request;
+  const draft = request.status === 'draft' ? request : null;
+
+  // A parsed amount is reformatted, because it may have been typed in another locale.
+  function formatMinorUnits(
+    amountMinor: number | null,
+    amountCurrency: string | null,
+  ): string | null {
+    if (amountMinor === null || amountCurrency === null) return null;
+    return typedAmount(amountMinor, amountCurrency, locale);
+  }
+
   return {
     type,
     title,
     category,
     description,
     attachmentIds,
-    // Written afresh, because the device that typed it may read its marks another way.
-    amount: amountMinor === null ? unread : typedAmount(amountMinor, currency, locale),
+    amount: formatMinorUnits(request.amountMinor, currency) ?? draft?.amountText ?? '',
     expenseDate: request.expenseDate ?? '',
     neededBy: request.neededBy ?? '',
+    advanceId: request.advanceId ?? '',
+    originalAmount:
+      formatMinorUnits(request.originalAmountMinor, originalCurrency) ??
+      draft?.originalAmountText ??
+      '',
+    originalCurrency: originalCurrency ?? '',
+    tax: formatMinorUnits(request.taxMinor, currency) ?? draft?.taxText ?? '',
+    merchant: request.merchant ?? '',
   };
+}
+
+/** True if `member` submitted `request` and its status is `rejected` or `withdrawn`. */
+export function canCopyRequest(member: Member, request: StoredRequest): boolean {
+  return owns(member, request) && (request.status === 'rejected' || request.status === 'withdrawn');
 }

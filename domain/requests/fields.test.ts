@@ -1,6 +1,6 @@
 import { dayAt } from '../days';
 import { DEFAULT_CATEGORIES } from '../organization/organization';
-import { requestFormSchema } from './draft';
+import { createRequestFormSchema } from './draft';
 import { listFieldProblems, fieldsSchema } from './fields';
 
 const archived = { id: 'fax', name: 'Fax', ledgerCode: '', archived: true };
@@ -72,9 +72,10 @@ test('an empty form shows all its problems together', () => {
     description: '',
     attachmentIds: [],
   };
-  const { error } = requestFormSchema({ organization, today: '2026-03-01' }, 'en-US').safeParse(
-    form,
-  );
+  const { error } = createRequestFormSchema(
+    { organization, today: '2026-03-01' },
+    'en-US',
+  ).safeParse(form);
   expect(error.issues.map(({ path }) => path[0])).toEqual([
     'attachmentIds',
     'amount',

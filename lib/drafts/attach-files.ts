@@ -11,36 +11,46 @@ import { keepFile } from './kept-files';
 import type { PickedFile } from './pick-files';
 import { prepareFile } from './prepare-file';
 
-let lastInLine: Promise<string[]> = Promise.resolve([]);
+export type AttachResult = { pickedFile: PickedFile } & ({ fileId: string } | { error: unknown });
 
-/**
- * Adds the files that pass, and says in words why each of the others did not. They are prepared
- * one at a time, so that memory only ever holds one photo.
- */
-export function attachFiles(start: Start, picked: PickedFile[]): Promise<string[]> {
-  lastInLine = lastInLine.then(() => attachEach(start, picked));
-  return lastInLine;
+let queue: Promise<AttachResult[]> = Promise.resolve([]);
+
+/** Returns one result per picked file. Files are processed serially, to bound memory use. */
+export function attachFiles(start: Start, pickedFiles: PickedFile[]): Promise<AttachResult[]> {
+  queue = queue.then(() => attachFilesSerially(start, pickedFiles));
+  return queue;
 }
 
-export async function whenAttached(): Promise<void> {
-  await lastInLine;
+export async function waitForAttachments(): Promise<void> {
+  await queue;
 }
 
-async function attachEach(start: Start, picked: PickedFile[]): Promise<string[]> {
-  const refusals: string[] = [];
+export function listAttachErrors(results: AttachResult[]): string[] {
+  return results
+    .filter((result) => 'error' in result)
+    .map(({ pickedFile, error }) => {
+      const cause = error instanceof Refusal ? errorText(error) : t('editor.files.notKept');
+      return t('editor.files.problem', { name: fileLabel(pickedFile.name), cause });
+    });
+}
+
+async function attachFilesSerially(
+  start: Start,
+  pickedFiles: PickedFile[],
+): Promise<AttachResult[]> {
+  const results: AttachResult[] = [];
   let draft = start;
-  for (const original of picked) {
-    const fileName = fileLabel(original.name);
+  for (const pickedFile of pickedFiles) {
     try {
       if (latestOf(draft).form.attachmentIds.length >= MAX_ATTACHMENTS) refuse('tooManyFiles');
-      const { uri, mimeType } = await prepareFile(original);
-      const file = { id: newId(), fileName, mimeType, uploaded: false };
+      const { uri, mimeType } = await prepareFile(pickedFile);
+      const file = { id: newId(), fileName: fileLabel(pickedFile.name), mimeType, uploaded: false };
       await keepFile(draft.uid, file, uri);
       draft = addFile(draft, file);
+      results.push({ pickedFile, fileId: file.id });
     } catch (error) {
-      const cause = error instanceof Refusal ? errorText(error) : t('editor.files.notKept');
-      refusals.push(t('editor.files.problem', { name: fileName, cause }));
+      results.push({ pickedFile, error });
     }
   }
-  return refusals;
+  return results;
 }

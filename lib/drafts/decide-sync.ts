@@ -1,7 +1,8 @@
+import { createForm, parseForm } from '@/domain/requests/draft';
 import { fieldsSchema } from '@/domain/requests/fields';
 import type { StoredRequest } from '@/domain/requests/request';
 
-import { draftOf, isUnsynced, type LocalDraft, waitingFiles } from './local-draft';
+import { createDraftDocument, isUnsynced, type LocalDraft, waitingFiles } from './local-draft';
 
 export type SyncStep =
   /** The server needs no new fields. */
@@ -33,17 +34,16 @@ function buildsOn(local: LocalDraft, server: StoredRequest | null): boolean {
 
 function addsTo(local: LocalDraft, server: StoredRequest): boolean {
   if (waitingFiles(local).some(({ id }) => !server.attachmentIds.includes(id))) return true;
-  return local.edited && contentOf(draftOf(local)) !== contentOf(server);
+  return local.edited && serializeContent(createDraftDocument(local)) !== serializeContent(server);
 }
 
-/** What a request says, tidied as a submission would tidy it. */
-function contentOf(request: StoredRequest): string {
-  const { type, title, category, amountMinor, expenseDate, neededBy, description, attachmentIds } =
-    request;
-  const stated = { type, title, category, expenseDate, neededBy, description, attachmentIds };
-  const unreadAmount = request.status === 'draft' && amountMinor === null && request.amountText;
+/** Serializes the user-entered fields, normalized as on submission, for equality checks. */
+function serializeContent(request: StoredRequest): string {
+  const locale = 'en-US';
+  const form = createForm(request, locale);
+  const { amountMinor, ...fields } = parseForm(form, request.currency, locale);
   return JSON.stringify([
-    fieldsSchema.parse({ ...stated, amountMinor: amountMinor ?? 0 }),
-    unreadAmount,
+    fieldsSchema.parse({ ...fields, amountMinor: amountMinor ?? 0 }),
+    form.amount,
   ]);
 }

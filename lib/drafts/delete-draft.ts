@@ -4,7 +4,7 @@ import type { Draft } from '@/domain/requests/draft';
 
 import { confirm } from '../stores/confirm';
 import { toast } from '../stores/toast';
-import { latestOf, startFrom } from './edits';
+import { latestOf, createStartFromRequest } from './edits';
 import { forgetDraft } from './forget-drafts';
 import { storeDraft } from './storage';
 
@@ -18,7 +18,7 @@ export async function confirmAndDeleteDraft(draft: Draft): Promise<boolean> {
   });
   if (!agreed) return false;
 
-  const local = latestOf(startFrom(draft));
+  const local = latestOf(createStartFromRequest(draft));
   const neverSent = local.baseRevision === 0 && local.pushes.length === 0;
   void (neverSent ? forgetDraft(local) : storeDraft({ ...local, deleted: true }));
   toast(t('editor.delete.done'));

@@ -1,45 +1,52 @@
 import type { Member } from '@/domain/organization/member';
 import type { Organization } from '@/domain/organization/organization';
-import { blankForm, formOf, type RequestForm } from '@/domain/requests/draft';
+import { createBlankForm, createForm, type RequestForm } from '@/domain/requests/draft';
 import type { StoredRequest } from '@/domain/requests/request';
+import { applySuggestions, pickValues } from '@/domain/requests/suggestions';
 
 import { deviceLocale, today } from '../locale';
 import { newId } from '../new-id';
 import { heldDraft } from '../stores/drafts';
 import { releaseFile } from './kept-files';
-import type { DraftFile, LocalDraft } from './local-draft';
+import { createSuggestionInput, type DraftFile, type LocalDraft } from './local-draft';
 import { storeDraft } from './storage';
 
 /** What editing starts from. Nothing is stored until the first edit. */
 export type Start = Pick<
   LocalDraft,
-  'id' | 'uid' | 'orgId' | 'currency' | 'form' | 'baseRevision' | 'sentBack'
+  'id' | 'uid' | 'orgId' | 'currency' | 'form' | 'untouchedDefaults' | 'baseRevision' | 'sentBack'
 > &
   Partial<LocalDraft>;
 
-export function blankStart(id: string, member: Member, organization: Organization): Start {
+export function createBlankStart(id: string, member: Member, organization: Organization): Start {
+  const form = createBlankForm(organization, today());
   return {
     id,
     uid: member.id,
     orgId: organization.id,
     currency: organization.currency,
-    form: blankForm(organization, today()),
+    form,
+    untouchedDefaults: pickValues(form, () => true),
     baseRevision: 0,
     sentBack: false,
   };
 }
 
-export function startFrom(request: StoredRequest): Start {
+export function createStartFromRequest(request: StoredRequest): Start {
   const { id, orgId, currency, createdAt } = request;
+  const form = createForm(request, deviceLocale);
+  const sentBack = request.status !== 'draft';
   return {
     id,
     uid: request.submitterId,
     orgId,
     currency,
     createdAt,
-    form: formOf(request, deviceLocale),
+    form,
+    // The server does not record which fields were edited, so only empty ones count as untouched.
+    untouchedDefaults: sentBack ? {} : pickValues(form, (field) => form[field] === ''),
     baseRevision: request.revision,
-    sentBack: request.status !== 'draft',
+    sentBack,
   };
 }
 
@@ -62,25 +69,28 @@ export function latestOf(start: Start): LocalDraft {
   );
 }
 
-function withChanges(draft: LocalDraft, changes: Partial<RequestForm>): LocalDraft {
-  return {
+/** Marks the fields in `changes` as touched, and recomputes the suggestions for the others. */
+export function applyChanges(draft: LocalDraft, changes: Partial<RequestForm>): LocalDraft {
+  const changed = {
     ...draft,
     form: { ...draft.form, ...changes },
+    untouchedDefaults: pickValues(draft.untouchedDefaults, (field) => !(field in changes)),
     locale: 'amount' in changes ? deviceLocale : draft.locale,
     edited: true,
     updatedAt: Math.max(Date.now(), draft.updatedAt + 1),
   };
+  return { ...changed, form: applySuggestions(createSuggestionInput(changed)) };
 }
 
 /** Answers whether the device stored the result. */
 export function editDraft(start: Start, changes: Partial<RequestForm>): Promise<boolean> {
-  return storeDraft(withChanges(latestOf(start), changes));
+  return storeDraft(applyChanges(latestOf(start), changes));
 }
 
 export function addFile(start: Start, file: DraftFile): LocalDraft {
   const before = latestOf(start);
   const attachmentIds = [...before.form.attachmentIds, file.id];
-  const after = { ...withChanges(before, { attachmentIds }), files: [...before.files, file] };
+  const after = { ...applyChanges(before, { attachmentIds }), files: [...before.files, file] };
   void storeDraft(after);
   return after;
 }
@@ -88,13 +98,13 @@ export function addFile(start: Start, file: DraftFile): LocalDraft {
 export function removeFile(start: Start, fileId: string): Promise<void> {
   const draft = latestOf(start);
   const attachmentIds = draft.form.attachmentIds.filter((id) => id !== fileId);
-  return storeWithout([fileId], withChanges(draft, { attachmentIds }));
+  return storeWithout([fileId], applyChanges(draft, { attachmentIds }));
 }
 
 /** Goes back to the request as it was sent back. */
 export function discardEdits(request: StoredRequest): Promise<void> {
-  const start = startFrom(request);
-  const draft = withChanges(latestOf(start), start.form);
+  const start = createStartFromRequest(request);
+  const draft = applyChanges(latestOf(start), start.form);
   const addedIds = draft.files.map(({ id }) => id);
   return storeWithout(addedIds, { ...draft, edited: false });
 }

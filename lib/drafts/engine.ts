@@ -4,15 +4,16 @@ import { Refusal, refuse } from '@/domain/problems';
 
 import type { Services } from '../services';
 import { type DraftsState, setEntry, useDrafts } from '../stores/drafts';
+import { startReadingQueue } from './reading-queue';
 import { startWorker, TYPING_PAUSE_MS, type Worker } from './worker';
 
 type Drafts = DraftsState['drafts'];
 
 const workers = new Map<string, Worker>();
 
-/** Keeps a worker on each of the store's drafts, until the result is called. */
+/** Runs one sync worker per draft, and the reading queue, until the returned function is called. */
 export function startEngine(services: Services): () => void {
-  function follow(drafts: Drafts, before: Drafts): void {
+  function updateWorkers(drafts: Drafts, before: Drafts): void {
     for (const [id, worker] of workers) {
       if (id in drafts) continue;
       workers.delete(id);
@@ -30,17 +31,18 @@ export function startEngine(services: Services): () => void {
     }
   }
 
-  const wakeAll = (): void => workers.forEach((worker) => worker.wake(0));
+  const wakeWorkers = (): void => workers.forEach((worker) => worker.wake(0));
   const subscriptions = [
-    useDrafts.subscribe((state, before) => follow(state.drafts, before.drafts)),
-    onlineManager.subscribe(wakeAll),
-    focusManager.subscribe(wakeAll),
+    useDrafts.subscribe((state, before) => updateWorkers(state.drafts, before.drafts)),
+    onlineManager.subscribe(wakeWorkers),
+    focusManager.subscribe(wakeWorkers),
+    startReadingQueue(services),
   ];
-  follow(useDrafts.getState().drafts, {});
+  updateWorkers(useDrafts.getState().drafts, {});
 
   return () => {
     for (const unsubscribe of subscriptions) unsubscribe();
-    follow({}, {});
+    updateWorkers({}, {});
   };
 }
 

@@ -8,7 +8,7 @@ import type { StoredRequest } from '@/domain/requests/request';
 
 import { docAt } from '../api/refs';
 import { decideSync, type SyncStep } from './decide-sync';
-import { draftOf, type LocalDraft } from './local-draft';
+import { createDraftDocument, type LocalDraft } from './local-draft';
 import { amend, current, type Sync } from './sync-context';
 
 interface Outcome {
@@ -38,7 +38,7 @@ export async function exchange(sync: Sync): Promise<Outcome> {
         if (step === 'push') {
           refuseIfAny(draftProblems(local.form));
           await amend(sync, ({ pushes }) => ({ pushes: unique([...pushes, local.updatedAt]) }));
-          tx.set(ref, draftOf(local, server?.revision));
+          tx.set(ref, createDraftDocument(local, server?.revision));
         }
         return { step, local, server };
       },

@@ -1,7 +1,7 @@
-import { dayOrNull, type Instant } from '@/domain/days';
+import type { Instant } from '@/domain/days';
 import type { Attachment } from '@/domain/files/attachment';
-import { parseAmount } from '@/domain/money';
-import type { Draft, RequestForm } from '@/domain/requests/draft';
+import { type Draft, parseForm, type RequestForm } from '@/domain/requests/draft';
+import type { Receipt, SuggestedValues, SuggestionInput } from '@/domain/requests/suggestions';
 
 export interface Owner {
   uid: string;
@@ -9,7 +9,7 @@ export interface Owner {
 }
 
 /** A file that was added on this device. Its bytes are kept here until it is `uploaded`. */
-export interface DraftFile extends Pick<Attachment, 'id' | 'fileName' | 'mimeType'> {
+export interface DraftFile extends Pick<Attachment, 'id' | 'fileName' | 'mimeType'>, Receipt {
   uploaded: boolean;
   /** The storage path that has its bytes instead, when it is taken over from another request. */
   copyOf?: string;
@@ -25,6 +25,8 @@ export interface LocalDraft extends Owner {
   form: RequestForm;
   /** The locale in which `form.amount` was typed. */
   locale: string;
+  /** The initial value of each field that a receipt may still fill. An edit removes its field. */
+  untouchedDefaults: SuggestedValues;
   files: DraftFile[];
   /** Files that the server has yet to be told to remove. */
   removedIds: string[];
@@ -53,29 +55,34 @@ export function isUnsynced(local: LocalDraft): boolean {
   return local.edited || local.deleted || waitingFiles(local).length > 0;
 }
 
-/** The document that a push writes over `baseRevision`. */
-export function draftOf(local: LocalDraft, baseRevision: number = local.baseRevision): Draft {
-  const { id, orgId, currency, createdAt, updatedAt } = local;
-  const { amount: amountText, ...form } = local.form;
-  const amount = parseAmount(amountText, currency, local.locale);
+/** Returns the attached files that have no reading yet. Only a reimbursement's files are read. */
+export function listUnreadFiles({ form, files, deleted }: LocalDraft): DraftFile[] {
+  if (deleted || form.type !== 'reimbursement') return [];
+  return files.filter(({ id, reading }) => !reading && form.attachmentIds.includes(id));
+}
+
+export function createSuggestionInput(local: LocalDraft): SuggestionInput {
+  const { form, untouchedDefaults, files, currency, locale } = local;
+  const receipts = form.attachmentIds.map((fileId) => files.find(({ id }) => id === fileId) ?? {});
+  return { form, untouchedDefaults, receipts, currency, locale };
+}
+
+/** Returns the Firestore document that replaces `baseRevision`. */
+export function createDraftDocument(
+  local: LocalDraft,
+  baseRevision: number = local.baseRevision,
+): Draft {
+  const { id, orgId, currency, form, createdAt, updatedAt } = local;
   return {
-    ...form,
+    ...parseForm(form, currency, local.locale),
     id,
     orgId,
     submitterId: local.uid,
     status: 'draft',
     currency,
-    amountText,
-    amountMinor: amount.ok ? amount.amountMinor : null,
-    expenseDate: dayOrNull(form.expenseDate),
-    neededBy: dayOrNull(form.neededBy),
-    advanceId: null,
-    merchant: null,
-    originalAmountMinor: null,
-    originalAmountText: '',
-    originalCurrency: null,
-    taxMinor: null,
-    taxText: '',
+    amountText: form.amount,
+    originalAmountText: form.originalAmount,
+    taxText: form.tax,
     revision: baseRevision + 1,
     createdAt,
     updatedAt,

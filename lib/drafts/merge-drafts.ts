@@ -1,6 +1,6 @@
 import type { StoredRequest } from '@/domain/requests/request';
 
-import { draftOf, type LocalDraft } from './local-draft';
+import { createDraftDocument, type LocalDraft } from './local-draft';
 
 /** A request as this device knows it. Once submitted, only the server's version counts. */
 export function withLocal<Server extends StoredRequest | null | undefined>(
@@ -8,7 +8,7 @@ export function withLocal<Server extends StoredRequest | null | undefined>(
   local: LocalDraft | undefined,
 ): Server | StoredRequest | null {
   if (!local || local.sentBack || (server && server.status !== 'draft')) return server;
-  return local.deleted ? null : draftOf(local);
+  return local.deleted ? null : createDraftDocument(local);
 }
 
 /** The server's rows and this device's drafts as one list, last updated first. */

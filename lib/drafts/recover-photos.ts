@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { Platform } from 'react-native';
 
 import { toast } from '../stores/toast';
-import { attachFiles } from './attach-files';
+import { attachFiles, listAttachErrors } from './attach-files';
 import type { Start } from './edits';
 import { photosIn, type PickedFile, pickFiles, type Source } from './pick-files';
 import { personPrefix } from './storage';
@@ -24,16 +24,16 @@ export async function pickRecoverably(picker: OpenPicker, room: number): Promise
   return pickFiles(picker.source, room).finally(() => AsyncStorage.removeItem(key));
 }
 
-/** Adds the photos that came back to an app which was no longer running. */
+/** Attaches the picker's pending result after Android killed the app while the picker was open. */
 export async function recoverPhotos(uid: string): Promise<void> {
-  const noted = await AsyncStorage.getItem(keyOf(uid));
-  if (!noted) return;
-  const { start, source } = JSON.parse(noted) as OpenPicker;
+  const pickerJson = await AsyncStorage.getItem(keyOf(uid));
+  if (!pickerJson) return;
+  const { start, source } = JSON.parse(pickerJson) as OpenPicker;
   const result = await getPendingResultAsync();
 
   if (result && 'assets' in result && result.assets) {
-    const refusals = await attachFiles(start, photosIn(result, source));
-    if (refusals.length > 0) toast(refusals.join('\n'), 'red');
+    const errorMessages = listAttachErrors(await attachFiles(start, photosIn(result, source)));
+    if (errorMessages.length > 0) toast(errorMessages.join('\n'), 'red');
     else toast(t('editor.files.recovered'), 'navy');
   }
   await AsyncStorage.removeItem(keyOf(uid));

@@ -1,17 +1,20 @@
 import { t } from 'i18next';
 
-import { formOf } from '@/domain/requests/draft';
+import { createForm } from '@/domain/requests/draft';
+import type { StoredRequest } from '@/domain/requests/request';
+import { pickValues } from '@/domain/requests/suggestions';
 
 import { sendCommand } from '../api/commands';
 import { newId } from '../new-id';
 import { toast } from '../stores/toast';
 import { exchange } from './exchange';
 import { forgetDraft } from './forget-drafts';
-import { keepBoth } from './keep-both';
+import { forkDraft } from './fork-draft';
+import type { LocalDraft } from './local-draft';
 import { amend, current, type Sync } from './sync-context';
 import { syncFiles } from './sync-files';
 
-/** Brings one draft into step with the server. It is safe to cut off anywhere and run again. */
+/** Synchronizes one draft with the server. Idempotent, so it can be rerun after an interruption. */
 export async function syncDraft(sync: Sync): Promise<void> {
   const { step, local, server } = await exchange(sync);
   const editedMeanwhile = current(sync).updatedAt !== local.updatedAt;
@@ -29,16 +32,10 @@ export async function syncDraft(sync: Sync): Promise<void> {
       return syncFiles(sync);
     case 'pull':
       if (!server) return;
-      await amend(sync, ({ locale }) => ({
-        form: formOf(server, locale),
-        updatedAt: server.updatedAt,
-        baseRevision: server.revision,
-        edited: false,
-        pushes: [],
-      }));
+      await amend(sync, (draft) => getPulledChanges(draft, server));
       return syncFiles(sync);
     case 'keepBoth':
-      return keepBoth(sync, server);
+      return forkDraft(sync, server);
     case 'delete':
       await sendCommand(sync.services, {
         name: 'deleteDraft',
@@ -51,4 +48,20 @@ export async function syncDraft(sync: Sync): Promise<void> {
       if (local.deleted && server) toast(t('editor.delete.overtaken'), 'orange');
       return forgetDraft(local);
   }
+}
+
+function getPulledChanges(local: LocalDraft, server: StoredRequest): Partial<LocalDraft> {
+  const form = createForm(server, local.locale);
+  return {
+    form,
+    // A field that changed on another device counts as touched.
+    untouchedDefaults: pickValues(
+      local.untouchedDefaults,
+      (field) => form[field] === local.form[field],
+    ),
+    updatedAt: server.updatedAt,
+    baseRevision: server.revision,
+    edited: false,
+    pushes: [],
+  };
 }

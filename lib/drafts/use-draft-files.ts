@@ -2,6 +2,7 @@ import { useQueries } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { storagePathOf } from '@/domain/files/attachment';
+import type { Receipt } from '@/domain/requests/suggestions';
 
 import { useLiveList } from '../api/live';
 import type { ShownFile } from '../media/shown-file';
@@ -10,7 +11,7 @@ import { keptFileUri } from './kept-files';
 import { ownAttachments } from './own-attachments';
 import { useLocalDraft } from './use-drafts';
 
-export type ListedFile = ShownFile & { place: 'server' | 'thisDevice' | 'anotherDevice' };
+export type ListedFile = ShownFile & Receipt & { place: 'server' | 'thisDevice' | 'anotherDevice' };
 
 /** The files of one's own request, wherever each of them is by now. */
 export function useDraftFiles(requestId: string, attachmentIds: string[]): ListedFile[] {

@@ -1,10 +1,11 @@
 import type { Status, StoredRequest } from '@/domain/requests/request';
+import { type SuggestedValues, suggestValues } from '@/domain/requests/suggestions';
 
 import type { Live, LivePage } from '../api/live';
 import { useRequest } from '../api/request';
 import { useOnline } from '../hooks/use-online';
 import { useDrafts } from '../stores/drafts';
-import { isUnsynced, type LocalDraft } from './local-draft';
+import { createSuggestionInput, isUnsynced, listUnreadFiles, type LocalDraft } from './local-draft';
 import { mergeDrafts, withLocal } from './merge-drafts';
 
 export type SavedState = 'saving' | 'onDevice' | 'synced' | 'syncFailed' | 'saveFailed';
@@ -43,4 +44,22 @@ export function useSavedState(requestId: string): SavedState {
 
 export function useUnsyncedCount(): number {
   return useDrafts(({ drafts }) => Object.values(drafts).filter(isUnsynced).length);
+}
+
+/** Returns the draft's current values that came from a receipt. */
+export function useSuggestedValues(requestId: string): SuggestedValues {
+  const local = useLocalDraft(requestId);
+  return local ? suggestValues(createSuggestionInput(local)) : {};
+}
+
+/** True while a receipt that could fill a field is being uploaded or read. */
+export function useIsReading(requestId: string): boolean {
+  const online = useOnline();
+  return useDrafts(({ drafts, uploads }) => {
+    const local = drafts[requestId];
+    if (!online || !local || Object.keys(local.untouchedDefaults).length === 0) return false;
+    return listUnreadFiles(local).some(
+      ({ id, uploaded }) => uploaded || 'progress' in (uploads[id] ?? {}),
+    );
+  });
 }
