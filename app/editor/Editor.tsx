@@ -4,6 +4,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
+import { FilePane } from '@/components/files/FilePane';
 import { FormProblem } from '@/components/FormProblem';
 import { Button } from '@/components/ui/Button';
 import { ChoicePills } from '@/components/ui/ChoicePills';
@@ -15,6 +16,7 @@ import { type Draft, createRequestFormSchema } from '@/domain/requests/draft';
 import { REQUEST_TYPES, type StoredRequest } from '@/domain/requests/request';
 import { confirmAndDeleteDraft } from '@/lib/drafts/delete-draft';
 import { editDraft, type Start } from '@/lib/drafts/edits';
+import { useDraftFiles } from '@/lib/drafts/use-draft-files';
 import { useSavedState } from '@/lib/drafts/use-drafts';
 import { useGoBack } from '@/lib/hooks/use-go-back';
 import { useNow } from '@/lib/hooks/use-now';
@@ -51,10 +53,11 @@ export function Editor({ start, request }: Props): ReactElement {
   const sentBack = request?.status === 'changes_requested' ? request : undefined;
   const schema = createRequestFormSchema({ organization, today, previous: sentBack }, deviceLocale);
   const form = useDraftForm(start, schema);
+  const files = useDraftFiles(start.id, start.form.attachmentIds);
   const attach = useAttach(start);
   useCameraLaunch(attach);
   const { submit, busy } = useSubmit({ start, form, schema, sentBack });
-  const waiting = start.files?.filter(({ uploaded }) => !uploaded).length ?? 0;
+  const pendingUploadCount = start.files?.filter(({ uploaded }) => !uploaded).length ?? 0;
 
   async function submitOrShowErrors(): Promise<void> {
     await submit();
@@ -79,6 +82,7 @@ export function Editor({ start, request }: Props): ReactElement {
       subtitle={request ? t(`editor.saved.${saved}`) : t('editor.savesAsYouType')}
       onBack={goBack}
       scrollRef={scroll}
+      aside={files.length > 0 && <FilePane files={files} />}
       actions={
         request?.status === 'draft' && (
           <IconButton
@@ -92,8 +96,11 @@ export function Editor({ start, request }: Props): ReactElement {
       footer={
         <>
           {saved === 'saveFailed' && <Notice tone="red" message={t('editor.saveFailed')} />}
-          {busy && waiting > 0 && (
-            <Notice tone="navy" message={t('editor.waitingForFiles', { count: waiting })} />
+          {busy && pendingUploadCount > 0 && (
+            <Notice
+              tone="navy"
+              message={t('editor.waitingForFiles', { count: pendingUploadCount })}
+            />
           )}
           <FormProblem control={form.control} />
           <Button
@@ -126,7 +133,7 @@ export function Editor({ start, request }: Props): ReactElement {
           }}
         />
       )}
-      <Receipts start={start} form={form} attach={attach} />
+      <Receipts start={start} form={form} files={files} attach={attach} />
       <Details start={start} form={form} today={today} sentBack={sentBack} />
       <RoutePreview start={start} sentBack={sentBack} />
       {sentBack && <SentBackNote request={sentBack} edited={!!start.edited} />}

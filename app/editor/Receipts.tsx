@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { MAX_ATTACHMENTS } from '@/domain/files/attachment';
 import { removeFile, type Start } from '@/lib/drafts/edits';
 import { retryUpload } from '@/lib/drafts/engine';
-import { type ListedFile, useDraftFiles } from '@/lib/drafts/use-draft-files';
+import type { ListedFile } from '@/lib/drafts/use-draft-files';
 import { problemText } from '@/lib/i18n/problem-text';
 import { confirm } from '@/lib/stores/confirm';
 import { useDrafts } from '@/lib/stores/drafts';
@@ -28,14 +28,14 @@ import type { DraftForm } from './use-draft-form';
 interface Props {
   start: Start;
   form: DraftForm;
+  files: ListedFile[];
   attach: Attach;
 }
 
-export function Receipts({ start, form, attach }: Props): ReactElement {
+export function Receipts({ start, form, files, attach }: Props): ReactElement {
   const { t } = useTranslation();
-  const { type, attachmentIds } = start.form;
+  const { type } = start.form;
   const { error } = useController({ control: form.control, name: 'attachmentIds' }).fieldState;
-  const files = useDraftFiles(start.id, attachmentIds);
   const uploads = useDrafts((state) => state.uploads);
   const [openId, setOpenId] = useState<string | null>(null);
 
@@ -46,7 +46,7 @@ export function Receipts({ start, form, attach }: Props): ReactElement {
   });
   const problems = [...(attach.errorMessages ?? []), ...failures];
 
-  async function remove({ id, fileName }: ListedFile): Promise<void> {
+  async function confirmAndRemoveFile({ id, fileName }: ListedFile): Promise<void> {
     const agreed = await confirm({
       title: t('editor.removeFile.title'),
       message: t('editor.removeFile.message', { name: fileName }),
@@ -65,7 +65,7 @@ export function Receipts({ start, form, attach }: Props): ReactElement {
               key={file.id}
               file={file}
               onOpen={() => setOpenId(file.id)}
-              onRemove={() => remove(file)}
+              onRemove={() => confirmAndRemoveFile(file)}
               onRetry={() => retryUpload(start.id, file.id)}
             />
           ))}

@@ -17,7 +17,7 @@ export function ReviewerComment({ request }: Props): ReactElement | null {
   const event = useLogEvents(request).data?.findLast(
     ({ action }) => action === 'changes_requested',
   );
-  if (!event) return null;
+  if (!event?.actorName || !event.comment) return null;
   const message = t('editor.sentBack.comment', { name: event.actorName, comment: event.comment });
   return <Notice tone="orange" icon={MessageSquare} message={message} />;
 }

@@ -29,6 +29,7 @@ import { useOrganization } from '@/lib/stores/session';
 import { MyAdvances } from './MyAdvances';
 import { MyRequestCard } from './MyRequestCard';
 import { OwedHero } from './OwedHero';
+import { RequestSplitView, useRequestSelection } from './RequestSplitView';
 
 /** From the link, so it may be anything. */
 type Params = { status?: string } | undefined;
@@ -41,6 +42,7 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const { setParams } = useNavigation<NavigationProp<{ Home: Params }>>();
   const organization = useOrganization();
   const now = useNow();
+  const { selectedId, openRequest } = useRequestSelection();
   const status = STATUSES.find((known) => known === route.params?.status);
   const requests = useWithLocalDrafts(useMyRequests(status), status);
 
@@ -53,64 +55,72 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
     setParams({ status: filter === 'all' ? undefined : filter });
   }
 
-  function open(request: StoredRequest): void {
-    navigate(request.status === 'draft' ? 'Editor' : 'Request', { requestId: request.id });
+  function openRow(request: StoredRequest): void {
+    if (request.status === 'draft') navigate('Editor', { requestId: request.id });
+    else openRequest(request.id);
   }
 
   return (
-    <Screen
-      title={t('requests.home.title')}
-      subtitle={dotted(organization.name, freshnessText(requests, now))}
-      icon={Wallet}
-      scroll={false}
-      fab={
-        <Row>
-          <Fab
-            variant="outline"
-            icon={Camera}
-            label={t('editor.home.scan')}
-            onPress={() => navigate('Editor', { requestId: newId(), source: 'camera' })}
-          />
-          <Fab
-            icon={Plus}
-            label={t('requests.home.new')}
-            onPress={() => navigate('Editor', { requestId: newId() })}
-          />
-        </Row>
-      }
-    >
-      <LiveList
-        query={requests}
-        keyOf={({ id }) => id}
-        renderItem={(request) => (
-          <MyRequestCard request={request} now={now} onPress={() => open(request)} />
-        )}
-        header={
-          <>
-            <OwedHero />
-            <NextSteps />
-            <MyAdvances />
-            <ChoicePills
-              label={t('requests.home.filter')}
-              options={filters}
-              value={status ?? 'all'}
-              onChange={filterBy}
+    <RequestSplitView>
+      <Screen
+        title={t('requests.home.title')}
+        subtitle={dotted(organization.name, freshnessText(requests, now))}
+        icon={Wallet}
+        scroll={false}
+        fab={
+          <Row>
+            <Fab
+              variant="outline"
+              icon={Camera}
+              label={t('editor.home.scan')}
+              onPress={() => navigate('Editor', { requestId: newId(), source: 'camera' })}
             />
-          </>
-        }
-        empty={
-          status ? (
-            <EmptyState
-              icon={ListFilter}
-              tone="grey"
-              title={t('requests.home.noMatch')}
-              action={{ label: t('requests.home.showAll'), onPress: () => filterBy('all') }}
+            <Fab
+              icon={Plus}
+              label={t('requests.home.new')}
+              onPress={() => navigate('Editor', { requestId: newId() })}
             />
-          ) : (
-            <EmptyState icon={ReceiptText} title={t('requests.home.empty')} />
-          )
+          </Row>
         }
-      />
-    </Screen>
+      >
+        <LiveList
+          query={requests}
+          keyOf={({ id }) => id}
+          renderItem={(request) => (
+            <MyRequestCard
+              request={request}
+              now={now}
+              selected={request.id === selectedId}
+              onPress={() => openRow(request)}
+            />
+          )}
+          header={
+            <>
+              <OwedHero />
+              <NextSteps />
+              <MyAdvances />
+              <ChoicePills
+                label={t('requests.home.filter')}
+                options={filters}
+                value={status ?? 'all'}
+                onChange={filterBy}
+              />
+            </>
+          }
+          empty={
+            status ? (
+              <EmptyState
+                icon={ListFilter}
+                tone="grey"
+                title={t('requests.home.noMatch')}
+                action={{ label: t('requests.home.showAll'), onPress: () => filterBy('all') }}
+              />
+            ) : (
+              <EmptyState icon={ReceiptText} title={t('requests.home.empty')} />
+            )
+          }
+        />
+      </Screen>
+    </RequestSplitView>
   );
 }

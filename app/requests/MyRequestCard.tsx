@@ -18,31 +18,34 @@ import { categoryIcon } from './category-icon';
 interface Props {
   request: StoredRequest;
   now: Instant;
+  selected: boolean;
   onPress(): void;
 }
 
-export function MyRequestCard({ request, now, onPress }: Props): ReactElement {
+export function MyRequestCard({ request, now, selected, onPress }: Props): ReactElement {
   const saved = useSavedState(request.id);
-  const place = request.status === 'draft' ? t(`editor.saved.${saved}`) : whereabouts(request);
+  const progressText =
+    request.status === 'draft' ? t(`editor.saved.${saved}`) : formatProgress(request);
   return (
     <RequestCard
       leading={<IconTile icon={categoryIcon(request)} />}
       title={titleText(request)}
       subtitle={t(`terms.type.${request.type}`)}
       amount={amountText(request)}
+      selected={selected}
       onPress={onPress}
     >
       <Row wrap spread>
         <StatusPill status={request.status} />
         <Text variant="caption" soft>
-          {dotted(place, agoText(request.updatedAt, now))}
+          {dotted(progressText, agoText(request.updatedAt, now))}
         </Text>
       </Row>
     </RequestCard>
   );
 }
 
-function whereabouts(request: SubmittedRequest): string | null {
+function formatProgress(request: SubmittedRequest): string | null {
   switch (request.status) {
     case 'pending':
       if (request.currentApproverIds.length === 0) return t('requests.noApprover');
