@@ -1,19 +1,19 @@
-import { useActionSheet } from '@expo/react-native-action-sheet';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, Platform } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TILE_SIZE } from '@/components/files/FileTile';
 import { Text } from '@/components/ui/Text';
-import { column, radius, space } from '@/constants/layout';
+import { useActionMenu } from '@/components/ui/use-action-menu';
+import { radius, space } from '@/constants/layout';
 import { themedStyles, usePalette } from '@/contexts/theme';
 import { type Source, SOURCES } from '@/lib/drafts/pick-files';
+
+const SOURCE_ICONS = { camera: Camera, library: Images, file: FileText };
 
 interface Props {
   label: string;
@@ -28,29 +28,16 @@ export function AddTile({ label, alone, busy, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const { bottom } = useSafeAreaInsets();
-  const { showActionSheetWithOptions } = useActionSheet();
+  const showMenu = useActionMenu();
   const { ink } = palette.tones.gold;
 
   function showSourceSheet(): void {
-    Keyboard.dismiss();
-    showActionSheetWithOptions(
-      {
-        options: [...SOURCES.map((source) => t(`editor.files.${source}`)), t('common.cancel')],
-        cancelButtonIndex: SOURCES.length,
-        icons: [Camera, Images, FileText, X].map((Icon, index) => (
-          <Icon key={index} aria-hidden size={22} color={palette.soft} />
-        )),
-        userInterfaceStyle: palette.scheme,
-        textStyle: { color: palette.text },
-        containerStyle: { ...styles.sheet, paddingBottom: bottom + space.sm },
-        // `autoFocus` calls `findNodeHandle`, which throws in react-native-web.
-        autoFocus: Platform.OS !== 'web',
-      },
-      (index = SOURCES.length) => {
-        const source = SOURCES[index];
-        if (source) onChoose(source);
-      },
+    showMenu(
+      SOURCES.map((source) => ({
+        label: t(`editor.files.${source}`),
+        icon: SOURCE_ICONS[source],
+        onPress: () => onChoose(source),
+      })),
     );
   }
 
@@ -97,11 +84,4 @@ const useStyles = themedStyles((palette) => ({
   },
   alone: { width: '100%' },
   words: { textAlign: 'center' },
-  sheet: {
-    ...column,
-    padding: space.sm,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: palette.card,
-  },
 }));

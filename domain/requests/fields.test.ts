@@ -71,6 +71,11 @@ test('an empty form shows all its problems together', () => {
     neededBy: '',
     description: '',
     attachmentIds: [],
+    advanceId: '',
+    originalAmount: '',
+    originalCurrency: '',
+    tax: '',
+    merchant: '',
   };
   const { error } = createRequestFormSchema(
     { organization, today: '2026-03-01' },
