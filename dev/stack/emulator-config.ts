@@ -1,7 +1,25 @@
+import { readFileSync, watchFile, writeFileSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ROOT, type LocalStack } from './local-stacks';
 import { temporaryFolder } from './temporary-folder';
+
+const RULES_FILE = 'firestore.rules';
+
+/**
+ * Keeps a copy of the rules up to date in `stack.folder`. The emulator reloads a file that is
+ * rewritten in place, but stops watching one that Git or an editor replaces.
+ */
+export function mirrorRules(stack: LocalStack): void {
+  const sourcePath = path.join(ROOT, RULES_FILE);
+  function copyRules(): void {
+    writeFileSync(path.join(stack.folder, RULES_FILE), readFileSync(sourcePath));
+  }
+  copyRules();
+  watchFile(sourcePath, { interval: 500 }, (stats) => {
+    if (stats.isFile()) copyRules();
+  });
+}
 
 /** Writes the stack's own firebase.json, and the parameters of its functions. */
 export async function writeEmulatorConfig(
@@ -11,7 +29,7 @@ export async function writeEmulatorConfig(
 ): Promise<void> {
   const { web: _web, websocket, firestore, ...others } = stack.ports;
   const config = {
-    firestore: { rules: path.join(ROOT, 'firestore.rules') },
+    firestore: { rules: RULES_FILE },
     functions: { source: 'functions' },
     emulators: {
       ...Object.fromEntries(Object.entries(others).map(([name, port]) => [name, { host, port }])),

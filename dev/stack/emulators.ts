@@ -5,7 +5,7 @@ import { createInterface, type Interface } from 'node:readline';
 import { PassThrough } from 'node:stream';
 import { bundleFunctions } from '@/functions/bundle';
 import { createMailbox } from '../mailbox';
-import { emulatorEnvironment, writeEmulatorConfig } from './emulator-config';
+import { emulatorEnvironment, mirrorRules, writeEmulatorConfig } from './emulator-config';
 import { ROOT, type LocalStack } from './local-stacks';
 import { isListening, requireFreePorts, requireProgram } from './prerequisites';
 import { fail, onExit, Problem, start } from './script';
@@ -26,6 +26,7 @@ export async function startEmulators(
   const bundler = await bundleFunctions(entry, path.join(stack.folder, 'functions'));
   onExit(() => bundler.dispose());
   if (watch) await bundler.watch();
+  mirrorRules(stack);
   await writeEmulatorConfig(stack, listenOn, webUrl);
   await createMailbox(stack.folder).empty();
   return launch(stack);

@@ -3,6 +3,7 @@ import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { Linking } from 'react-native';
 import { App } from '@/app/App';
+import { fetchDeferred } from '@/components/deferred';
 import type { Person } from '@/dev/client/person';
 import { createEmulatedServices } from '@/dev/emulated-services';
 import { testStack } from '@/dev/stack/local-stacks';
@@ -10,6 +11,10 @@ import { setConnected } from './phone/network';
 
 /** One test file is one phone: its tests share these services and the device's storage. */
 export const services = createEmulatedServices(testStack);
+
+// With an empty Jest cache, transforming the lazy screens would exceed a test's timeout.
+const TRANSFORM_TIMEOUT_MS = 300_000;
+beforeAll(fetchDeferred, TRANSFORM_TIMEOUT_MS);
 
 /** Launches the whole app from a link to `path`, signed in as `person` unless that is null. */
 export async function renderApp(person: Person | null, path = '/'): Promise<void> {
