@@ -7,12 +7,13 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { holds } from '@/domain/organization/member';
+import { holds, oversees } from '@/domain/organization/member';
 
 import { asMember, inPhase } from './access';
 import { adminScreens } from './admin/screens';
 import { authScreens } from './auth/screens';
 import { editorScreens } from './editor/screens';
+import { financeScreens } from './finance/screens';
 import { inviteScreens } from './invites/screens';
 import { requestScreens } from './requests/screens';
 import { settingsScreens } from './settings/screens';
@@ -24,6 +25,7 @@ const SETTINGS_ROUTES = Object.keys({ ...settingsScreens, ...adminScreens, ...in
 /** Returns the tab that the stack's screens open from, also when a link opened them directly. */
 function getActiveTab({ routes: [tabsRoute, firstPushedRoute] }: NavigationState): string {
   if (firstPushedRoute && SETTINGS_ROUTES.includes(firstPushedRoute.name)) return 'Settings';
+  if (firstPushedRoute && firstPushedRoute.name in financeScreens) return 'Dashboard';
   return (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Home';
 }
 
@@ -44,6 +46,7 @@ const RootStack = createNativeStackNavigator({
       if: inPhase('member'),
       screens: { Tabs, ...requestScreens, ...editorScreens, ...settingsScreens },
     },
+    Finance: { if: asMember(oversees), screens: financeScreens },
     Admin: {
       if: asMember((member) => holds(member, 'admin')),
       screens: { ...adminScreens, ...inviteScreens },

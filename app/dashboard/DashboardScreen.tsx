@@ -1,91 +1,89 @@
-import { useNavigation } from '@react-navigation/native';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import { type ReactElement, useState } from 'react';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import List from 'lucide-react-native/icons/list';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PayoutSheet } from '@/components/requests/PayoutSheet';
-import { QueueCard } from '@/components/requests/QueueCard';
 import { dotted, freshnessText } from '@/components/requests/wording';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { LiveList } from '@/components/ui/LiveList';
+import { Columns } from '@/components/ui/Columns';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { mayPay } from '@/domain/requests/permissions';
-import type { SubmittedRequest } from '@/domain/requests/request';
+import { getMonth } from '@/domain/days';
+import { parsePeriod, type Period } from '@/domain/reports/period';
 import { ORGANIZATION_BUCKET, tallyOf } from '@/domain/totals';
-import { useAwaitingPayout } from '@/lib/api/request-lists';
 import { useTotals } from '@/lib/api/totals';
 import { useNow } from '@/lib/hooks/use-now';
-import { useMember, useOrganization } from '@/lib/stores/session';
+import { today } from '@/lib/locale';
+import { useOrganization } from '@/lib/stores/session';
 
+import { AwaitingPayout } from './AwaitingPayout';
 import { KeyFigures } from './KeyFigures';
+import { MIN_COLUMN_WIDTH } from './layout';
+import { OpenAdvances } from './OpenAdvances';
+import { PeriodSection } from './period/PeriodSection';
 import { NoApprover, NoFinance } from './StaffingGaps';
 import { StatusBreakdown } from './StatusBreakdown';
 
-export function DashboardScreen(): ReactElement {
+type Props = StaticScreenProps<Partial<Period> | undefined>;
+
+export function DashboardScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const member = useMember();
+  const navigation = useNavigation();
   const organization = useOrganization();
   const now = useNow();
   const totals = useTotals(ORGANIZATION_BUCKET);
-  const awaiting = useAwaitingPayout();
-  const [paying, setPaying] = useState<SubmittedRequest | null>(null);
-  const unrouted = tallyOf(totals.data, 'unrouted').count;
 
-  function view({ id }: SubmittedRequest): void {
-    navigate('Request', { requestId: id });
+  function openAllRequests(): void {
+    navigation.navigate('AllRequests');
   }
 
   return (
     <Screen
+      wide
       title={t('terms.tab.Dashboard')}
-      subtitle={dotted(organization.name, freshnessText(awaiting, now))}
-      scroll={false}
-    >
-      <LiveList
-        query={awaiting}
-        keyOf={({ id }) => id}
-        renderItem={(request) => (
-          <QueueCard
-            request={request}
-            subtitle={dotted(request.reference, request.title)}
-            ageMs={now - (request.approvedAt ?? now)}
-            onPress={() => (mayPay(member, request) ? setPaying(request) : view(request))}
-          />
-        )}
-        header={
-          <>
-            <NoFinance />
-            {unrouted > 0 && <NoApprover count={unrouted} now={now} onOpen={view} />}
-            <QueryState query={totals}>
-              {(tallies) => (
-                <>
-                  <KeyFigures tallies={tallies} />
-                  <StatusBreakdown tallies={tallies} />
-                </>
-              )}
-            </QueryState>
-            <Section title={t('dashboard.awaiting')} />
-          </>
-        }
-        empty={
-          <EmptyState
-            icon={CheckCheck}
-            tone="green"
-            title={t('dashboard.nothingToPay.title')}
-            message={t('dashboard.nothingToPay.message')}
-          />
-        }
-      />
-      {paying && (
-        <PayoutSheet
-          request={paying}
-          onClose={() => setPaying(null)}
-          onViewRequest={() => view(paying)}
+      subtitle={dotted(organization.name, freshnessText(totals, now))}
+      actions={
+        <IconButton
+          icon={Search}
+          tone="grey"
+          label={t('dashboard.search')}
+          onPress={openAllRequests}
         />
-      )}
+      }
+    >
+      <NoFinance />
+      <NoApprover count={tallyOf(totals.data, 'unrouted').count} />
+      <Columns minWidth={MIN_COLUMN_WIDTH}>
+        <>
+          <QueryState query={totals}>
+            {(tallies) => (
+              <>
+                <KeyFigures tallies={tallies} />
+                <StatusBreakdown tallies={tallies} />
+              </>
+            )}
+          </QueryState>
+          <RowGroup>
+            <ListRow
+              icon={List}
+              tone="navy"
+              title={t('finance.all.title')}
+              subtitle={t('finance.all.hint')}
+              onPress={openAllRequests}
+            />
+          </RowGroup>
+        </>
+        <>
+          <AwaitingPayout totalCount={tallyOf(totals.data, 'approved').count} />
+          <OpenAdvances total={tallyOf(totals.data, 'openAdvances')} />
+        </>
+      </Columns>
+      <PeriodSection
+        period={parsePeriod(route.params, getMonth(today()))}
+        onChange={(period) => navigation.dispatch(CommonActions.setParams(period))}
+      />
     </Screen>
   );
 }

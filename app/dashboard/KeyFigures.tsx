@@ -1,22 +1,24 @@
-import { t } from 'i18next';
+import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NO_FIGURE } from '@/components/requests/wording';
+import { formatAverageDays } from '@/components/finance/format';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import type { Tone } from '@/constants/palette';
-import { DAY_MS } from '@/domain/days';
-import { type Tallies, type Tally, tallyOf } from '@/domain/totals';
+import { type Tallies, tallyOf } from '@/domain/totals';
 import { moneyText } from '@/lib/format';
 import { useOrganization } from '@/lib/stores/session';
 
 export function KeyFigures({ tallies }: { tallies: Tallies }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { currency } = useOrganization();
   const { count, sum } = tallyOf(tallies, 'approved');
   return (
@@ -26,22 +28,17 @@ export function KeyFigures({ tallies }: { tallies: Tallies }): ReactElement {
         tone="green"
         value={moneyText(sum, currency)}
         label={t('dashboard.awaitingCount', { count })}
+        onPress={() => navigate('Report', { kind: 'awaiting' })}
       />
       <KeyFigure
         icon={Timer}
         tone="gold"
-        value={averageDaysText(tallyOf(tallies, 'turnaround'))}
+        value={formatAverageDays(tallyOf(tallies, 'turnaround'))}
         label={t('dashboard.turnaround')}
+        onPress={() => navigate('Report', { kind: 'turnaround' })}
       />
     </View>
   );
-}
-
-function averageDaysText({ count, sum: seconds }: Tally): string {
-  if (count === 0) return NO_FIGURE;
-  const days = (seconds * 1000) / DAY_MS / count;
-  if (days < 0.1) return t('dashboard.underDays', { count: 0.1 });
-  return t('dashboard.days', { count: Math.round(days * 10) / 10 });
 }
 
 interface Props {
@@ -49,11 +46,12 @@ interface Props {
   tone: Tone;
   value: string;
   label: string;
+  onPress(): void;
 }
 
-function KeyFigure({ icon, tone, value, label }: Props): ReactElement {
+function KeyFigure({ icon, tone, value, label, onPress }: Props): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card onPress={onPress} style={styles.card}>
       <IconTile icon={icon} tone={tone} />
       <View accessible>
         <Text variant="headline">{value}</Text>

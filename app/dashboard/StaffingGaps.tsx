@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueueCard } from '@/components/requests/QueueCard';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { QueryState } from '@/components/ui/QueryState';
-import { Section } from '@/components/ui/Section';
-import type { Instant } from '@/domain/days';
 import { holds } from '@/domain/organization/member';
-import type { SubmittedRequest } from '@/domain/requests/request';
 import { useAnyoneHolds } from '@/lib/api/members';
-import { useUnrouted } from '@/lib/api/request-lists';
 import { useMember } from '@/lib/stores/session';
 
 export function NoFinance(): ReactElement | null {
@@ -19,31 +15,23 @@ export function NoFinance(): ReactElement | null {
   return staffed === false ? <GapNotice message={t('dashboard.noFinance')} /> : null;
 }
 
-interface Props {
-  count: number;
-  now: Instant;
-  onOpen(request: SubmittedRequest): void;
-}
-
-export function NoApprover({ count, now, onOpen }: Props): ReactElement {
+export function NoApprover({ count }: { count: number }): ReactElement | null {
   const { t } = useTranslation();
-  const unrouted = useUnrouted();
+  const { navigate } = useNavigation();
+  if (count === 0) return null;
   return (
-    <Section title={t('requests.noApprover')}>
+    <>
+      <RowGroup>
+        <ListRow
+          icon={UserX}
+          tone="orange"
+          title={t('requests.noApprover')}
+          subtitle={t('finance.requestCount', { count })}
+          onPress={() => navigate('Report', { kind: 'unrouted' })}
+        />
+      </RowGroup>
       <GapNotice message={t('dashboard.unrouted', { count })} />
-      <QueryState query={unrouted}>
-        {(requests) =>
-          requests.map((request) => (
-            <QueueCard
-              key={request.id}
-              request={request}
-              ageMs={now - request.submittedAt}
-              onPress={() => onOpen(request)}
-            />
-          ))
-        }
-      </QueryState>
-    </Section>
+    </>
   );
 }
 

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountRow } from '@/components/finance/AmountRow';
 import { STATUS_TONES } from '@/components/requests/StatusPill';
 import { dotted } from '@/components/requests/wording';
 import { Card } from '@/components/ui/Card';
@@ -20,6 +22,7 @@ import { Donut } from './Donut';
 
 export function StatusBreakdown({ tallies }: { tallies: Tallies }): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { tones } = usePalette();
   const { currency } = useOrganization();
   const slices = SUBMITTED_STATUSES.map((status) => ({
@@ -44,14 +47,13 @@ export function StatusBreakdown({ tallies }: { tallies: Tallies }): ReactElement
           </Donut>
           <View role="list" aria-label={t('dashboard.byStatus')} style={styles.legend}>
             {slices.map(({ key, label, colour, count, sum }) => (
-              <View key={key} accessible role="listitem" style={styles.entry}>
-                <View style={[styles.dot, { backgroundColor: colour }]} />
-                <Text variant="caption" soft style={styles.label}>
-                  {dotted(label, count.toLocaleString(deviceLocale))}
-                </Text>
-                <Text variant="label" soft={count === 0}>
-                  {moneyText(sum, currency)}
-                </Text>
+              <View key={key} role="listitem">
+                <AmountRow
+                  leading={<View style={[styles.dot, { backgroundColor: colour }]} />}
+                  label={dotted(label, count.toLocaleString(deviceLocale))}
+                  value={moneyText(sum, currency)}
+                  onPress={() => navigate('AllRequests', { status: key })}
+                />
               </View>
             ))}
           </View>
@@ -63,8 +65,6 @@ export function StatusBreakdown({ tallies }: { tallies: Tallies }): ReactElement
 
 const styles = StyleSheet.create({
   chart: { justifyContent: 'center' },
-  legend: { flexGrow: 1, maxWidth: '100%', gap: space.sm },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  legend: { flexGrow: 1, flexShrink: 1, flexBasis: 196 },
   dot: { width: space.sm, height: space.sm, borderRadius: radius.pill },
-  label: { flexGrow: 1, flexShrink: 1 },
 });

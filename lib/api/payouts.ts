@@ -1,9 +1,109 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Firestore } from 'firebase/firestore';
+
+import { useServices } from '@/contexts/services';
+import { unique } from '@/domain/ids';
+import type { Member } from '@/domain/organization/member';
 import { paths } from '@/domain/paths';
-import type { Payout } from '@/domain/requests/payout';
+import { requiresOtherFinanceMember } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
 
-import { type Live, useLiveDocument } from './live';
+import { useMember } from '../stores/session';
+import { fetchPages, fetchRows, fetchRowsByField } from './fetch-rows';
+import { createAwaitingPayoutSpec, createOpenAdvancesSpec } from './finance-queries';
+import { buildQuery } from './live';
 
-export function usePayout({ orgId, id }: SubmittedRequest): Live<Payout | null> {
-  return useLiveDocument(paths.payouts(orgId), id);
+/** The server's current data for a Pay many selection. */
+export interface PayableSelection {
+  requests: SubmittedRequest[];
+  /** The number of selected requests that the member cannot pay. */
+  excludedCount: number;
+  openAdvances: SubmittedRequest[];
+  submitters: Member[];
+}
+
+function fetchOpenAdvances(
+  firestore: Firestore,
+  orgId: string,
+  submitterIds: string[],
+): Promise<SubmittedRequest[]> {
+  return fetchRowsByField(firestore, createOpenAdvancesSpec(orgId), 'submitterId', submitterIds);
+}
+
+/**
+ * Reads the advances that `request` can be offset against. It is deliberately not live: the amount
+ * to transfer must not change between the bank transfer and "Mark as paid" without a refusal.
+ */
+export function useOffsetCandidates(request: SubmittedRequest): UseQueryResult<SubmittedRequest[]> {
+  const { firestore } = useServices();
+  const { id, orgId, submitterId, type } = request;
+  return useQuery({
+    queryKey: ['offsetCandidates', id],
+    queryFn: () => (type === 'advance' ? [] : fetchOpenAdvances(firestore, orgId, [submitterId])),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
+
+/** Reads every approved request, including those beyond the loaded page. */
+export function useFetchAllAwaitingPayout(): UseMutationResult<SubmittedRequest[], Error, void> {
+  const { firestore } = useServices();
+  const { orgId } = useMember();
+  return useMutation({
+    mutationFn: async () => {
+      const requests: SubmittedRequest[] = [];
+      const awaitingQuery = buildQuery(firestore, createAwaitingPayoutSpec(orgId));
+      await fetchPages(awaitingQuery, (page) => requests.push(...page));
+      return requests;
+    },
+  });
+}
+
+export function useFetchPayableSelection(): UseMutationResult<PayableSelection, Error, string[]> {
+  const { firestore } = useServices();
+  const member = useMember();
+  return useMutation({
+    mutationFn: (requestIds) => fetchPayableSelection(firestore, member, requestIds),
+  });
+}
+
+/** Omits requests that the server would refuse, so that they never reach the transfer list. */
+async function fetchPayableSelection(
+  firestore: Firestore,
+  member: Member,
+  requestIds: string[],
+): Promise<PayableSelection> {
+  const { orgId } = member;
+  const membersPath = paths.members(orgId);
+  const [approvedRequests, financeMembers] = await Promise.all([
+    fetchRowsByField<SubmittedRequest>(
+      firestore,
+      { path: paths.requests(orgId), where: [['status', '==', 'approved']] },
+      'id',
+      requestIds,
+    ),
+    fetchRows(firestore, {
+      path: membersPath,
+      where: [
+        ['roles', 'array-contains', 'finance'],
+        ['active', '==', true],
+      ],
+      limit: 2,
+    }),
+  ]);
+  const requests = approvedRequests
+    .filter((request) => !requiresOtherFinanceMember(member, request, financeMembers))
+    .sort((left, right) => left.submittedAt - right.submittedAt);
+
+  const submitterIds = unique(requests.map(({ submitterId }) => submitterId));
+  const [openAdvances, submitters] = await Promise.all([
+    fetchOpenAdvances(firestore, orgId, submitterIds),
+    fetchRowsByField(firestore, { path: membersPath }, 'id', submitterIds),
+  ]);
+  return { requests, excludedCount: requestIds.length - requests.length, openAdvances, submitters };
 }

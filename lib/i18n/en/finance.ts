@@ -1,6 +1,7 @@
 export const finance = {
   requestCount_one: '{{count, number}} request',
   requestCount_other: '{{count, number}} requests',
+  lessOffset: 'less {{amount}} advance',
 
   all: {
     title: 'All requests',
@@ -48,9 +49,8 @@ export const finance = {
     },
     oldestFirst: 'Oldest first',
     turnaroundHint: 'From submission to final approval',
-    paidOn: 'Paid {{day}}',
-    partOf: 'of {{amount}}',
-    offset: '{{amount}} set against {{reference}}',
+    neededBy: 'Needed by {{day}}',
+    openReturns: 'See the returns',
     empty: { title: 'Nothing to show', message: 'No request counts toward this figure yet.' },
   },
 
@@ -65,6 +65,7 @@ export const finance = {
     recordedBy: 'Recorded by',
     confirm: 'Mark as paid',
     open: 'View request',
+    openAdvance: 'View advance',
     done: '{{reference}} is marked as paid',
     own: 'This is your own request. You can pay it only while nobody else in finance is active, and it will be marked as self-paid.',
     selfPaid: 'Self-paid: the submitter recorded this, as nobody else in finance was active.',
@@ -116,7 +117,7 @@ export const finance = {
     continue: 'Continue',
     review: 'Review payouts',
     offsetAll: 'Settle open advances',
-    offsetAllHint: 'Also deduct advances that the claims don’t name, oldest first',
+    offsetAllHint: 'Deduct another {{amount}} for advances that these claims don’t name',
     excluded_one:
       '{{count, number}} request was left out: it’s already paid, or it’s yours and someone else in finance has to pay it.',
     excluded_other:
@@ -124,18 +125,18 @@ export const finance = {
     approved: 'Approved',
     offsets: 'Set against advances',
     perPerson: 'To transfer per person',
-    lessOffset: 'less {{amount}} advance',
+    total: 'Total',
     exportList: 'Transfer list (CSV)',
     confirm: 'Mark {{count, number}} as paid',
     running: 'Recording payouts',
     progress: '{{count, number}} of {{total, number}} marked as paid',
-    interrupted: '{{reason}} It’s safe to resume: nothing is paid twice.',
+    interrupted: '{{reason}}\nIt’s safe to resume: nothing is paid twice.',
     resume: 'Resume',
     failed_one:
       '{{count, number}} request wasn’t paid. The transfer list now leaves it out, so replace any copy you saved earlier.',
     failed_other:
       '{{count, number}} requests weren’t paid. The transfer list now leaves them out, so replace any copy you saved earlier.',
-    result: { paid: 'Paid', failed: 'Not paid', unconfirmed: 'Not confirmed yet' },
+    result: { paid: 'Paid', failed: 'Not paid', unconfirmed: 'Waiting' },
     leave: {
       title: 'Leave before it’s finished?',
       message:
@@ -162,7 +163,8 @@ export const finance = {
     preparing: 'Preparing the PDF…',
     details: 'Details',
     ledgerCode: 'Ledger code',
-    receipts: 'Receipts',
+    note: 'Note',
+    hash: 'SHA-256 {{sha256}}',
     printed: 'Printed {{time}} by {{name}}',
     appended: 'Its pages are at the end of this document.',
     unreadable: 'This PDF is protected or can’t be copied. Open it in Pocketback.',

@@ -1,0 +1,72 @@
+import { onlineManager } from '@tanstack/react-query';
+import {
+  type Firestore,
+  FirestoreError,
+  getDocsFromServer,
+  limit,
+  query,
+  type Query,
+  type QueryDocumentSnapshot,
+  startAfter,
+} from 'firebase/firestore';
+
+import { splitIntoBatches } from '@/domain/batches';
+import { refuse } from '@/domain/problems';
+
+import { type ListSpec, buildQuery } from './live';
+
+const FETCH_PAGE_SIZE = 1000;
+/** Firestore's limit on the values of an `in` filter. */
+const MAX_IN_VALUES = 30;
+
+async function fetchSnapshots<Row>(rowQuery: Query<Row>): Promise<QueryDocumentSnapshot<Row>[]> {
+  if (!onlineManager.isOnline()) refuse('offline');
+  try {
+    return (await getDocsFromServer(rowQuery)).docs;
+  } catch (error) {
+    if (error instanceof FirestoreError && error.code === 'unavailable') refuse('unreachable');
+    throw error;
+  }
+}
+
+/** Reads `spec` once from the server, never from the cache. */
+export async function fetchRows<Row extends object>(
+  firestore: Firestore,
+  spec: ListSpec<Row>,
+): Promise<Row[]> {
+  const snapshots = await fetchSnapshots(buildQuery(firestore, spec));
+  return snapshots.map((snapshot) => snapshot.data());
+}
+
+/** Reads the rows of `spec` whose `field` is in `values`, which may have any length. */
+export async function fetchRowsByField<Row extends object>(
+  firestore: Firestore,
+  spec: ListSpec<Row>,
+  field: keyof Row & string,
+  values: string[],
+): Promise<Row[]> {
+  const results = await Promise.all(
+    splitIntoBatches(values, MAX_IN_VALUES).map((batch) =>
+      fetchRows(firestore, { ...spec, where: [...(spec.where ?? []), [field, 'in', batch]] }),
+    ),
+  );
+  return results.flat();
+}
+
+/**
+ * Calls `onPage` with each page of `rowQuery`. The query must be ordered by an immutable field, or
+ * a concurrent update could move a row across the cursor.
+ */
+export async function fetchPages<Row>(
+  rowQuery: Query<Row>,
+  onPage: (rows: Row[]) => void,
+  pageSize = FETCH_PAGE_SIZE,
+): Promise<void> {
+  let cursor: QueryDocumentSnapshot<Row> | undefined;
+  do {
+    const remainingRows = cursor ? query(rowQuery, startAfter(cursor)) : rowQuery;
+    const snapshots = await fetchSnapshots(query(remainingRows, limit(pageSize)));
+    onPage(snapshots.map((snapshot) => snapshot.data()));
+    cursor = snapshots.length === pageSize ? snapshots.at(-1) : undefined;
+  } while (cursor);
+}

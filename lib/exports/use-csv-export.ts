@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import { t } from 'i18next';
+
+import { useServices } from '@/contexts/services';
+
+import { errorText } from '../i18n/problem-text';
+import { today } from '../locale';
+import { useOrganization } from '../stores/session';
+import { toast } from '../stores/toast';
+import type { BuildOptions, CsvSource } from './build-csv';
+import { saveCsv } from './save-csv';
+
+export interface CsvExport {
+  /** Reports its progress and its result in toasts. */
+  exportCsv(source: CsvSource): void;
+  isExporting: boolean;
+}
+
+export function useCsvExport(): CsvExport {
+  const { firestore } = useServices();
+  const organization = useOrganization();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (source: CsvSource) => runExport(source, { firestore, organization }),
+    onError: (error) => toast(errorText(error), 'red'),
+  });
+  return { exportCsv: mutate, isExporting: isPending };
+}
+
+async function runExport(source: CsvSource, options: BuildOptions): Promise<void> {
+  // This is the only import of `build-csv`, which keeps papaparse out of the initial bundle.
+  const { buildCsv } = await import('./build-csv');
+  const { text, rowCount } = await buildCsv(source, {
+    ...options,
+    onProgress: (count) => toast(t('finance.exports.progress', { count }), 'navy'),
+  });
+  if (rowCount === 0) {
+    toast(t('finance.exports.empty'), 'grey');
+    return;
+  }
+  await saveCsv(getFileName(source), text);
+  toast(t('finance.exports.done', { count: rowCount }));
+}
+
+function getFileName(source: CsvSource): string {
+  if (!('period' in source)) return `${source.kind}-${today()}.csv`;
+  const { from, to } = source.period;
+  return from === to ? `${source.kind}-${from}.csv` : `${source.kind}-${from}-to-${to}.csv`;
+}
