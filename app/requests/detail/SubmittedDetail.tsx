@@ -68,7 +68,7 @@ export function SubmittedDetail({ request, onBack, onReviewed }: Props): ReactEl
       ))}
     </>
   );
-  const menuButton = menuItems.length > 0 && (
+  const menuButton = (
     <IconButton
       icon={EllipsisVertical}
       label={t('requests.actions.more')}
@@ -93,10 +93,10 @@ export function SubmittedDetail({ request, onBack, onReviewed }: Props): ReactEl
       <SummaryCard request={request} />
       <StatusNotes request={request} events={events} submitter={submitter} />
       <ReviewNotices request={request} />
+      <PayoutRecord request={request} />
       {canReview && <ResubmissionCard events={events} />}
       {hasFiles && !canShowAside && fileStrip}
       <FieldsCard request={request} />
-      {request.status === 'paid' && <PayoutRecord request={request} />}
       <Section title={t('requests.timeline.title')}>
         <QueryState query={log} skeletonRows={2}>
           {() => <Timeline request={request} events={events} />}

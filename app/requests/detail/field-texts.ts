@@ -12,7 +12,6 @@ export const FIELD_NAMES = [
   'title',
   'amount',
   'category',
-  'merchant',
   'expenseDate',
   'neededBy',
   'originalAmount',
@@ -23,7 +22,6 @@ export const FIELD_NAMES = [
 const ROW_NAMES = [
   'submitter',
   'category',
-  'merchant',
   'expenseDate',
   'neededBy',
   'originalAmount',
@@ -43,7 +41,6 @@ export function formatFields(
     title: fields.title,
     amount: formatOptionalAmount(fields.amountMinor, organization.currency),
     category: findCategory(organization, fields.category)?.name ?? '',
-    merchant: fields.merchant ?? '',
     expenseDate: fields.expenseDate ? dayText(fields.expenseDate) : '',
     neededBy: fields.neededBy ? dayText(fields.neededBy) : '',
     originalAmount: formatOptionalAmount(fields.originalAmountMinor, fields.originalCurrency),

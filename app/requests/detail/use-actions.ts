@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import FileDown from 'lucide-react-native/icons/file-down';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ComponentProps } from 'react';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import type { Button } from '@/components/ui/Button';
 import type { MenuItem } from '@/components/ui/use-action-menu';
 import type { Member } from '@/domain/organization/member';
+import { canCopyRequest } from '@/domain/requests/draft';
 import {
   canReassignRequest,
   canReviewRequest,
@@ -19,9 +21,11 @@ import {
   mayWithdraw,
 } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
+import { useCopyToDraft } from '@/lib/drafts/use-copy-to-draft';
 import { useNow } from '@/lib/hooks/use-now';
 import { useMember } from '@/lib/stores/session';
 
+import { useSaveRecord } from '../../finance/use-save-record';
 import type { DialogState } from './ActionDialog';
 import type { DirectCommands } from './use-direct-commands';
 
@@ -42,6 +46,8 @@ export function useActions(
   const { navigate } = useNavigation();
   const member = useMember();
   const now = useNow();
+  const copy = useCopyToDraft(request);
+  const saveRecord = useSaveRecord(request);
   const canReview = canReviewRequest(member, request, now);
   const canRemind = canSendReminder(member, request);
   const isReminded = isReminderThrottled(request, now);
@@ -79,6 +85,11 @@ export function useActions(
       label: t('requests.actions.resubmit'),
       onPress: () => navigate('Editor', { requestId: request.id }),
     },
+    canCopyRequest(member, request) && {
+      label: t('requests.actions.copy'),
+      busy: copy.busy,
+      onPress: copy.copyToDraft,
+    },
     mayPay(member, request) && {
       label: t('requests.actions.pay'),
       onPress: () => openDialog('pay'),
@@ -103,6 +114,7 @@ export function useActions(
       icon: Shuffle,
       onPress: () => openDialog('reassign'),
     },
+    { label: t('finance.record.action'), icon: FileDown, onPress: saveRecord },
   ];
 
   return {
