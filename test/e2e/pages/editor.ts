@@ -9,6 +9,8 @@ interface Typed {
   expenseDate?: string;
   neededBy?: string;
   description?: string;
+  originalAmount?: string;
+  tax?: string;
 }
 
 export interface FileToPick {
@@ -23,6 +25,9 @@ const LABELS = {
   expenseDate: /^Expense date$/,
   neededBy: /^Needed by$/,
   description: /^Description$/,
+  originalAmount: /^Original amount/,
+  tax: /^Tax included/,
+  advance: /^Paid from an advance$/,
 };
 
 export class EditorPage {
@@ -53,13 +58,24 @@ export class EditorPage {
     }
   }
 
-  /** Picks the files, whether or not they will be accepted. */
-  async pick(files: FileToPick[], source = 'Choose a file') {
+  async openPicker(source = 'Choose a file') {
     await this.button(/^Add (receipt|document)/).click();
     const chooser = this.page.waitForEvent('filechooser');
     await this.button(source).click();
+    return chooser;
+  }
+
+  /** Picks the files, whether or not they will be accepted. */
+  async pick(files: FileToPick[], source?: string) {
     const mimeType = source === 'Take a photo' ? 'image/jpeg' : 'application/octet-stream';
-    await (await chooser).setFiles(files.map((file) => ({ mimeType, ...file })));
+    await (await this.openPicker(source)).setFiles(files.map((file) => ({ mimeType, ...file })));
+  }
+
+  /** Presses Scan on Home and returns `buffer` as the camera's photo. */
+  async scanPhoto(buffer: Buffer) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.button('Scan').click();
+    await (await chooser).setFiles({ name: 'image.jpg', mimeType: 'image/jpeg', buffer });
   }
 
   async attach(...files: FileToPick[]) {
