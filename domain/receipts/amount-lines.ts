@@ -18,6 +18,7 @@ const PERCENTAGE_DATE_OR_TIME =
 const NUMBER =
   /(?:\d{1,3}(?:[ '’]\d{3})+(?=[.,]\d\d(?!\d)|\s*\p{Sc})|\d+)(?:[.,]\d+)*|(?<![\p{L}\d])\.\d\d/gu;
 const TIP_PERCENTAGE = /(?<![\d.,])(15|18|20|22|25|30)(?=(\.00?)? ?%)/g;
+const NEGATIVE_AMOUNT = /[\s\p{Sc}]-\p{Sc}?[\d.,]+\D*$/u;
 const AMOUNT_ONLY = /^\D{0,4}\d[\d.,' ]*\D{0,4}$/;
 
 export function parseAmountLines(rows: Row[], currency: string): AmountLine[] {
@@ -25,21 +26,23 @@ export function parseAmountLines(rows: Row[], currency: string): AmountLine[] {
   const texts = billRows.flatMap((row, index) => splitAtLabels(row, billRows[index + 1]));
   const usesDecimals =
     texts.flatMap(findNumbers).filter((number) => hasDecimals(number, currency)).length > 1;
-  return resolveKindsByPosition(
-    texts.flatMap((text) => parseLine(text, currency, usesDecimals) ?? []),
-  );
+  return texts.flatMap((text) => parseLine(text, currency, usesDecimals) ?? []);
 }
 
 export function listCandidates(lines: AmountLine[], kinds: AmountKind[]): number[] {
   return lines.flatMap(({ kind, candidates }) => (kind && kinds.includes(kind) ? candidates : []));
 }
 
-/** Removes rows such as "20%  Tip 9.10  Total 58.35", if several percentages are offered. */
+/** Removes rows such as "20%  Tip 9.10  Total 58.35" that are next to another such percentage. */
 function removeTipSuggestions(rows: Row[]): Row[] {
-  const text = rows.map((row) => row.text).join('\n');
-  const hasSuggestions =
-    /\btip|gratuity/i.test(text) && unique(text.match(TIP_PERCENTAGE) ?? []).length > 1;
-  return hasSuggestions ? rows.filter((row) => !row.text.match(TIP_PERCENTAGE)) : rows;
+  if (!rows.some(({ text }) => /\btip|gratuity/i.test(text))) return rows;
+  const percentagesByRow = rows.map(({ text }) => text.match(TIP_PERCENTAGE) ?? []);
+  return rows.filter((_, index) => {
+    const nearbyPercentages = unique(
+      percentagesByRow.slice(Math.max(0, index - 1), index + 2).flat(),
+    );
+    return percentagesByRow[index]?.length === 0 || nearbyPercentages.length === 1;
+  });
 }
 
 /** Starts a new text at each labelled cell. A label without a number takes the one below it. */
@@ -61,6 +64,9 @@ function splitAtLabels(row: Row, nextRow: Row | undefined): string[] {
 
 function parseLine(text: string, currency: string, usesDecimals: boolean): AmountLine | null {
   const kind = classifyLabel(text);
+  const isRefund = (kind === 'total' || kind === 'grandTotal') && NEGATIVE_AMOUNT.test(text);
+  if (isRefund) return null;
+
   const numbers = findNumbers(text).filter(
     (number) => parseMinor(number, currency) <= maxAmountMinor(currency),
   );
@@ -73,7 +79,7 @@ function parseLine(text: string, currency: string, usesDecimals: boolean): Amoun
   const integer = numbers.at(-1) ?? '';
   const isAtEnd = /^\D{0,6}$/.test(text.slice(text.lastIndexOf(integer) + integer.length));
   if (!kind || !isAtEnd || /item|artik|articl|[*#]|xx/i.test(text)) return null;
-  if (!/^[1-9]\d{0,6}$|[.,' ]\d{3}$/.test(integer)) return null;
+  if (!/^[1-9]\d{0,6}$|^0\d\d$|[.,' ]\d{3}$/.test(integer)) return null;
 
   const amount = parseMinor(integer, currency);
   if (!usesDecimals) return { kind, amounts: [amount], candidates: [amount] };
@@ -103,13 +109,4 @@ function parseMinor(number: string, currency: string): number {
   const value = Number(number.replace(/\D/g, ''));
   if (!hasDecimals(number, currency)) return value * 10 ** digitCount;
   return digitCount === 0 ? Math.round(value / 100) : value;
-}
-
-/** "Balance" is the change after a payment, and the total before one. */
-function resolveKindsByPosition(lines: AmountLine[]): AmountLine[] {
-  return lines.map((line, index) => {
-    if (line.kind !== 'balance') return line;
-    const isAfterPayment = listCandidates(lines.slice(0, index), ['tendered']).length > 0;
-    return { ...line, kind: isAfterPayment ? 'change' : 'total' };
-  });
 }

@@ -10,6 +10,7 @@ const RESULT_KINDS: (AmountKind | null)[] = [...SUM_KINDS, 'card', 'tendered', n
 const SIGNS: Partial<Record<AmountKind, number[]>> = {
   tax: [0, 1],
   surcharge: [0, 1],
+  tip: [0, 1],
   discount: [0, -1],
   rounding: [0, 1, -1],
 };
@@ -19,6 +20,10 @@ const MAX_ADJUSTMENT_COUNT = 8;
 export interface Derivation {
   from: number;
   to: number;
+}
+
+export function sumAmounts(amounts: number[]): number {
+  return amounts.reduce((sum, amount) => sum + amount, 0);
 }
 
 export function findDerivations(lines: AmountLine[]): Derivation[] {

@@ -22,10 +22,13 @@ const CURRENCY_BY_SYMBOL: Record<string, string> = {
   S$: 'SGD',
 };
 
+/** Symbols that several currencies use. */
+const SHARED_SYMBOLS = ['$', '¥', 'RS', 'KR'];
+
 /** ISO 4217 codes that on a receipt are far more often words or abbreviations. */
 const AMBIGUOUS_CODE = /^(ALL|AMD|BHD|BOB|CUP|GEL|MAD|MOP|PEN|SOS|SVC|TOP|TRY)$/;
 const SYMBOL_NEXT_TO_AMOUNT =
-  /(?<![A-Z])([A-Z]{0,2}\p{Sc}|[A-Z]{2,3})(?=[.:) $]*\d)|(?<=\d {0,2})(\p{Sc}|[A-Z]{3}$)/gu;
+  /(?<![A-Z])([A-Z]{0,2}\p{Sc}|[A-Z]{2,3})(?=[.:) $]*\d)|(?<=\d {0,2})(\p{Sc}|[A-Z]{3}$|KR\b)/gu;
 
 // The OCR alphabet lacks € and ₹, so tax numbers and postal codes must identify the country.
 const COUNTRY_PATTERNS: Record<string, RegExp> = {
@@ -69,7 +72,11 @@ export function selectCurrency(rows: Row[], context: ReadingContext): string | n
     COUNTRY_PATTERNS[code]?.test(text),
   );
   if (countryCurrencies.length > 0) return getOnlyItem(countryCurrencies.filter(isPossible));
-  if (!isPossible(context.currency)) return null;
+  const hasForeignSymbol = symbols.some(
+    (symbol) =>
+      SHARED_SYMBOLS.includes(symbol) && !isSignOf(symbol, context.currency, context.locale),
+  );
+  if (hasForeignSymbol) return null;
 
   if (!ENGLISH_FORMAT_CURRENCIES.includes(context.currency)) return context.currency;
   const hasDecimalCommas =

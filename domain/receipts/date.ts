@@ -40,7 +40,7 @@ const REPETITION_SCORE = 0.25;
 const INVOICE_DATE_LABEL = /(invoice|bill|rechnungs|factuur) ?dat\D*$/;
 const PURCHASE_DATE_LABEL = /date|datum|fecha|data|tarikh|paid|issued/;
 const OTHER_DATE_LABEL =
-  /\b(due|exp(?!ress|ense)|valid|until|before|return|arriv|check.?in|period|fallig|zahlbar|liefer|anreise|echeance|vencim|scadenza|verval)\D*$/;
+  /\b(due|exp(?!ress|ense)|valid|until|before|return|arriv|check.?in|period|fallig|zahlbar|liefer|anreise|echeance|limite|vencim|scadenza|verval)\D*$/;
 
 /** Returns the purchase date: labelled or repeated dates score higher, and the first wins a tie. */
 export function selectDate(
@@ -83,7 +83,9 @@ function findDates(text: string, order: DateOrder): DateMatch[] {
   for (const pattern of DATE_PATTERNS) {
     const matches = [...text.matchAll(pattern)].flatMap(({ groups = {}, index }) => {
       const date = parseDate(groups, order);
-      return date ? { date, textBefore: text.slice(0, index) } : [];
+      const textBefore = text.slice(0, index);
+      const isInPhoneNumber = /\d\d\.\d\d\.\d?$/.test(textBefore);
+      return date && !isInPhoneNumber ? { date, textBefore } : [];
     });
     if (matches.length > 0) return matches;
   }

@@ -7,6 +7,7 @@ export type AmountKind =
   | 'subtotal'
   | 'discount'
   | 'surcharge'
+  | 'tip'
   | 'tax'
   | 'rounding'
   | 'total'
@@ -23,7 +24,8 @@ function joinPatterns(patterns: string): string {
 
 const TOTAL = joinPatterns(`total totaal ttl$ summe gesamt summa$ ^suma razem celkem ^ialt yhteensa
   jumlah toplam import[eo](?!d) montant betrag bedrag 合计 合計`);
-const TAX = joinPatterns(`tax(?!i$|ifa) gst(?!a[gr]|r) ^[shpq]st [shpq]st$ vat(?![eo]|ion) mwst ^ust
+const TAX =
+  joinPatterns(`tax(?!i$|ifa) gst(?!ag|ri|ea) ^[shpq]st [shpq]st$ vat(?![eo]|ion) mwst ^ust
   (?<![grd])ust$ steuer tva ^iva (?<![lt])iva$ ivaincl impuesto btw moms ^mva ^alv$ ^dph ptu kdv ppn ^cess 税`);
 
 /** Matched in order, against lowercase letters without accents or spaces, which OCR often drops. */
@@ -40,10 +42,10 @@ const PATTERNS: [AmountKind, string][] = [
     `sub${TOTAL} ^subt ${TOTAL}.*(ex[ck]|exvat|before|ohne|hors|siniva) ex[ck].*${TAX} pretax
     taxable netto(?!tal|pay) zwischensumme soustotal ${TOTAL}ht imponib 小计 小計`,
   ],
-  ['tax', `${TOTAL}includes ${TAX}.*in${TOTAL} ^${TOTAL}${TAX}in[ck]`],
+  ['tax', `${TOTAL}includes ${TAX}.*in${TOTAL}`],
   [
     'grandTotal',
-    `(grand|final)${TOTAL} round.*${TOTAL}
+    `(grand|final)${TOTAL} round.*${TOTAL} ^am(oun)?tinc
     ${TOTAL}.*(in[ck]|with|after|rounded|due|ttc|tvac|brutto|complessivo)`,
   ],
   [
@@ -51,9 +53,10 @@ const PATTERNS: [AmountKind, string][] = [
     '(?<![ga])round(?!trip) ^rnd ^adj rundung arrondi redondeo arrotond afronding avrund',
   ],
   ['discount', 'disc(?!over) coupon promo rabatt remise descuento desconto sconto korting'],
+  ['tip', '^tips?$ ^tipam addtip gratuity trinkgeld pourboire propina mancia fooi'],
   [
     'surcharge',
-    `^tip tip$ gratuity trinkgeld pourboire propina mancia fooi coperto servicech ^service$
+    `coperto servicech ^service$
     svcch delivery shipping packing surcharge (?<!f)fees?$ versand`,
   ],
   ['tax', TAX],
@@ -71,7 +74,7 @@ const PATTERNS: [AmountKind, string][] = [
   ],
   [
     'tendered',
-    `cash(?!ier|ew) tender(?!s|loin) paid ^pay$ payment received ^bar(geld|zahlung)?(eur|chf)?$
+    `cash(?!ier|ew) tender(?!s|loin) paid ^pay$ payment received accepted ^bar(geld|zahlung)?(eur|chf)?$
     gegeben especes efectivo entregado contant pagato tunai 现金`,
   ],
   ['total', `${TOTAL} ^(nett?|sale|purchase)?am(oun)?t.{0,3}$ balancedue ^brutto`],
@@ -90,6 +93,7 @@ const MAX_EDIT_DISTANCES = Object.entries({
   exclusive: 1,
   inclusive: 2,
   subtotal: 2,
+  taxable: 1,
   payable: 2,
   discount: 2,
   rounding: 1,

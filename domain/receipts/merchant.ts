@@ -10,6 +10,8 @@ interface HeaderLine {
 }
 
 const HEADER_ROW_COUNT = 8;
+const MIN_LETTER_COUNT = 3;
+const MAX_LETTER_COUNT = 50;
 const MIN_CONFIDENCE = 0.75;
 /** Lines within this fraction of the tallest count as the same font size. */
 const MIN_RELATIVE_HEIGHT = 0.8;
@@ -61,7 +63,8 @@ function parseHeaderLine(row: Row): HeaderLine {
       .replace(NAME_SUFFIX, '')
       .replace(/^[^\p{L}\d&(]+|[^\p{L}\d.):]+$/gu, '');
     const letterCount = name.match(/\p{L}/gu)?.length ?? 0;
-    if (confidence >= MIN_CONFIDENCE && letterCount >= 3 && !NON_NAME_TEXT.test(name)) {
+    const hasNameLength = letterCount >= MIN_LETTER_COUNT && letterCount <= MAX_LETTER_COUNT;
+    if (confidence >= MIN_CONFIDENCE && hasNameLength && !NON_NAME_TEXT.test(name)) {
       return { name, height, isAddress: ADDRESS.test(name) };
     }
   }

@@ -4,6 +4,7 @@ import { selectCurrency } from './currency';
 import { selectDate } from './date';
 import { selectMerchant } from './merchant';
 import type { ReceiptReading } from './reading';
+import { resolveKinds } from './resolve-kinds';
 import { groupIntoRows } from './rows';
 import { selectTax } from './tax';
 import type { TextBox } from './text-box';
@@ -21,7 +22,7 @@ export function parseReceipt(boxes: TextBox[], context: ReadingContext): Receipt
 
   const rows = groupIntoRows(boxes);
   const currency = selectCurrency(rows, context);
-  const lines = currency === null ? [] : parseAmountLines(rows, currency);
+  const lines = currency === null ? [] : resolveKinds(parseAmountLines(rows, currency));
   const totalMinor = selectTotal(lines);
   return {
     currency,

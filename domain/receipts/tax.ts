@@ -1,6 +1,6 @@
 import { unique } from '../ids';
 import { type AmountLine, listCandidates } from './amount-lines';
-import { findTaxInTable, MAX_TAX_FRACTION } from './arithmetic';
+import { findTaxInTable, MAX_TAX_FRACTION, sumAmounts } from './arithmetic';
 
 /** Returns the tax included in `totalMinor`, or null if none is printed or the figures conflict. */
 export function selectTax(lines: AmountLine[], totalMinor: number): number | null {
@@ -9,8 +9,9 @@ export function selectTax(lines: AmountLine[], totalMinor: number): number | nul
   );
   const subtotals = listCandidates(lines, ['subtotal']);
   const verifiedTax =
-    candidates.find((tax) => subtotals.includes(totalMinor - tax)) ??
-    findTaxInTable(lines, totalMinor);
+    [...candidates, ...listCandidates(lines, ['tax'])].find(
+      (tax) => tax > 0 && subtotals.includes(totalMinor - tax),
+    ) ?? findTaxInTable(lines, totalMinor);
   if (verifiedTax) return verifiedTax;
   return candidates.length === 1 ? (candidates[0] ?? null) : null;
 }
@@ -29,6 +30,6 @@ function groupAdjacentTaxes(lines: AmountLine[]): number[][] {
 
 /** A group of three or more may end with the sum of the others. */
 function sumComponents(group: number[]): number {
-  const sum = group.reduce((subtotal, component) => subtotal + component, 0);
+  const sum = sumAmounts(group);
   return group.length > 2 && group.at(-1) === sum / 2 ? sum / 2 : sum;
 }

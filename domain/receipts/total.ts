@@ -1,6 +1,7 @@
 import { unique } from '../ids';
 import { type AmountLine, listCandidates } from './amount-lines';
-import { type Derivation, findDerivations, findTaxInTable } from './arithmetic';
+import { type Derivation, findDerivations, findTaxInTable, sumAmounts } from './arithmetic';
+import { getEditDistance } from './edit-distance';
 import type { AmountKind } from './labels';
 
 /** The weight of each kind of evidence that an amount is the total. */
@@ -62,29 +63,48 @@ function scorePayment(amount: number, lines: AmountLine[]): number {
 
   if (changeAmounts.some((change) => tenderedAmounts.includes(amount + change)))
     return SCORES.tenderedLessChange;
-  if (listCandidates(lines, ['card']).includes(amount)) return SCORES.paidByCard;
+  const cardAmounts = listCandidates(lines, ['card']);
+  if (cardAmounts.includes(amount) || sumAmounts(cardAmounts) === amount) return SCORES.paidByCard;
   return changeAmounts.length === 0 && tenderedAmounts.includes(amount) ? SCORES.paidExactly : 0;
 }
 
 function scoreArithmetic(amount: number, lines: AmountLine[], derivations: Derivation[]): number {
-  if (derivations.some(({ from }) => from === amount) || isUnrounded(amount, lines))
-    return SCORES.contradicted;
+  const isIntermediate =
+    derivations.some(({ from }) => from === amount) ||
+    isBeforeRounding(amount, lines) ||
+    isBeforeTip(amount, lines);
+  if (isIntermediate) return SCORES.contradicted;
   if (derivations.some(({ to }) => to === amount)) return SCORES.derivedFromEarlierSum;
   if (findTaxInTable(lines, amount) !== null) return SCORES.matchesTaxTable;
-  return isFarAboveSubtotal(amount, lines) ? SCORES.contradicted : 0;
+  return isMisread(amount, lines) ? SCORES.contradicted : 0;
 }
 
-function isUnrounded(amount: number, lines: AmountLine[]): boolean {
-  const roundings = listCandidates(lines, ['rounding']);
-  return (
-    amount % ROUNDING_STEP !== 0 &&
-    roundings.some((rounding) => rounding % ROUNDING_STEP !== 0 && rounding < amount)
+function isBeforeRounding(amount: number, lines: AmountLine[]): boolean {
+  const hasRounding = listCandidates(lines, ['rounding']).some(
+    (rounding) => rounding % ROUNDING_STEP !== 0 && rounding < amount,
   );
+  return hasRounding && amount % ROUNDING_STEP !== 0;
 }
 
-/** Detects a currency symbol that OCR has read as a leading digit, such as ₹472 as 7472. */
-function isFarAboveSubtotal(amount: number, lines: AmountLine[]): boolean {
-  const parts = listCandidates(lines, ['subtotal', 'tax', 'surcharge']);
-  const hasSubtotal = lines.some(({ kind }) => kind === 'subtotal');
-  return hasSubtotal && amount > 2 * parts.reduce((sum, part) => sum + part, 0);
+function isBeforeTip(amount: number, lines: AmountLine[]): boolean {
+  const lastIndex = lines.findLastIndex(({ candidates }) => candidates.includes(amount));
+  const nextLine = lines[lastIndex + 1];
+  return nextLine?.kind === 'tip' && nextLine.candidates.some((tip) => tip > 0);
+}
+
+/**
+ * Compares `amount` with the subtotal plus its additions. Detects one wrong digit, and a currency
+ * symbol read as a leading digit, such as ₹472 as 7472.
+ */
+function isMisread(amount: number, lines: AmountLine[]): boolean {
+  const index = lines.findIndex(({ candidates }) => candidates.includes(amount));
+  const previousLines = lines.slice(0, index);
+  if (!previousLines.some(({ kind }) => kind === 'subtotal')) return false;
+  const parts = listCandidates(previousLines, ['subtotal', 'tax', 'surcharge', 'tip']);
+  const expected = sumAmounts(parts);
+  const hasAdditions = !parts.includes(expected);
+  return (
+    amount > 2 * expected ||
+    (hasAdditions && getEditDistance([...`${amount}`], [...`${expected}`]) === 1)
+  );
 }

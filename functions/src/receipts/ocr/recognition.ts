@@ -28,16 +28,20 @@ export async function recognizeRegion(page: Bitmap, region: Region): Promise<Rec
 function decodeText(probabilities: Float32Array, alphabet: string[]): RecognizedText {
   let text = '';
   let previousIndex = BLANK_INDEX;
+  let spaceProbability = 0;
   let probabilitySum = 0;
   let characterCount = 0;
   for (let offset = 0; offset < probabilities.length; offset += alphabet.length) {
     const step = probabilities.subarray(offset, offset + alphabet.length);
     const index = findMaxIndex(step);
     if (index === BLANK_INDEX) {
-      const spaceProbability = step.at(-1) ?? 0;
-      if (spaceProbability > MIN_SPACE_PROBABILITY && /\p{L}$/u.test(text)) text += ' ';
+      spaceProbability = Math.max(spaceProbability, step.at(-1) ?? 0);
     } else if (index !== previousIndex) {
-      text += alphabet[index];
+      const character = alphabet[index] ?? '';
+      const canStartWord = /\p{L}$/u.test(text) && /[A-Z\d&(]/.test(character);
+      if (canStartWord && spaceProbability > MIN_SPACE_PROBABILITY) text += ' ';
+      text += character;
+      spaceProbability = 0;
       probabilitySum += step[index] ?? 0;
       characterCount += 1;
     }
