@@ -40,6 +40,8 @@ export function useActionMenu(): (items: MenuItem[]) => void {
           borderTopRightRadius: radius.sheet,
           backgroundColor: palette.card,
         },
+        // A modal traps the focus and closes on Escape.
+        useModal: true,
         // `autoFocus` calls `findNodeHandle`, which throws in react-native-web.
         autoFocus: Platform.OS !== 'web',
       },
