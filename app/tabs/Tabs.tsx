@@ -2,6 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { deferred } from '@/components/deferred';
@@ -15,7 +16,7 @@ import { useHasSideBar } from './SideBarLayout';
 import { type TabItem, TABS, useTabItems } from './tab-items';
 
 // The default on iOS and Android. On the web it removes inactive tabs from the focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 export const Tabs = createBottomTabNavigator({
   screenListeners: { tabPress: hapticTap },
