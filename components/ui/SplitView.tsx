@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import { breakpoints } from '@/constants/layout';
@@ -9,6 +9,8 @@ import { useDetailFocus } from './use-detail-focus';
 
 const MAX_LIST_WIDTH = 380;
 
+const IsSplitContext = createContext<boolean | null>(null);
+
 interface Props {
   selectedId: string | undefined;
   renderDetail(selectedId: string): ReactNode;
@@ -18,8 +20,10 @@ interface Props {
   children: ReactNode;
 }
 
+/** Returns whether the enclosing `SplitView`, or one rendered by the caller, shows both panes. */
 export function useIsSplit(): boolean {
-  return usePaneWidth() >= breakpoints.splitView;
+  const width = usePaneWidth();
+  return useContext(IsSplitContext) ?? width >= breakpoints.splitView;
 }
 
 /**
@@ -40,26 +44,28 @@ export function SplitView({
   const listWidth = Math.min(MAX_LIST_WIDTH, Math.floor(width / 2));
 
   return (
-    <View style={styles.panes}>
-      <Pane
-        ref={listRef}
-        tabIndex={-1}
-        width={isSplit ? listWidth : width}
-        innerEdge={isSplit ? 'right' : undefined}
-        style={[isSplit && styles.list, !isSplit && hasSelection && styles.hidden]}
-      >
-        {children}
-      </Pane>
-      <Pane
-        ref={detailRef}
-        tabIndex={-1}
-        width={isSplit ? width - listWidth : width}
-        innerEdge={isSplit ? 'left' : undefined}
-        style={!hasSelection && (isSplit ? styles.placeholder : styles.hidden)}
-      >
-        {hasSelection ? renderDetail(selectedId) : isSplit && placeholder}
-      </Pane>
-    </View>
+    <IsSplitContext value={isSplit}>
+      <View style={styles.panes}>
+        <Pane
+          ref={listRef}
+          tabIndex={-1}
+          width={isSplit ? listWidth : width}
+          innerEdge={isSplit ? 'right' : undefined}
+          style={[isSplit && styles.list, !isSplit && hasSelection && styles.hidden]}
+        >
+          {children}
+        </Pane>
+        <Pane
+          ref={detailRef}
+          tabIndex={-1}
+          width={isSplit ? width - listWidth : width}
+          innerEdge={isSplit ? 'left' : undefined}
+          style={!hasSelection && (isSplit ? styles.placeholder : styles.hidden)}
+        >
+          {hasSelection ? renderDetail(selectedId) : isSplit && placeholder}
+        </Pane>
+      </View>
+    </IsSplitContext>
   );
 }
 
