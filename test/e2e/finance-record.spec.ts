@@ -19,7 +19,7 @@ test('finance: the printed record has the fields, the timeline and every receipt
     window.print = () => document.body.setAttribute('data-printed', 'true');
   });
 
-  await new RequestPage(page).getButton('Save as PDF').click();
+  await new RequestPage(page).selectMenuItem('Save as PDF');
 
   const record = page.frameLocator('iframe').locator('body[data-printed]');
   await expect(record.locator('h1')).toHaveText('<b>Hotel</b> & Café');

@@ -99,7 +99,10 @@ export function SelectStep({ selectedRequests, onChange, onContinue }: Props): R
             request={request}
             subtitle={dotted(request.reference, request.title)}
             ageMs={now - (request.approvedAt ?? now)}
-            selection={{ checked: selectedIds.has(request.id), onChange: () => toggleRequest(request) }}
+            selection={{
+              checked: selectedIds.has(request.id),
+              onChange: () => toggleRequest(request),
+            }}
             onPress={() => toggleRequest(request)}
           />
         )}
