@@ -63,7 +63,7 @@ function arcsOf(slices: Slice[]): (Slice & { start: number; length: number })[] 
 }
 
 const styles = StyleSheet.create({
-  donut: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  donut: { flexGrow: 1, width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   // A circle's stroke starts at three o'clock.
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -65,6 +65,6 @@ export function StatusBreakdown({ tallies }: { tallies: Tallies }): ReactElement
 
 const styles = StyleSheet.create({
   chart: { justifyContent: 'center' },
-  legend: { flexGrow: 1, flexShrink: 1, flexBasis: 196 },
+  legend: { flexGrow: 2, flexShrink: 1, flexBasis: 196 },
   dot: { width: space.sm, height: space.sm, borderRadius: radius.pill },
 });

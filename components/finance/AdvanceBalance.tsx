@@ -42,6 +42,7 @@ export function AdvanceBalance({ request }: { request: SubmittedRequest }): Reac
         key={index}
         label={t('finance.advance.offset', { reference: settlement.requestReference })}
         value={value}
+        isLink
         onPress={openRequest && (() => openRequest(settlement.requestId))}
       />
     );

@@ -16,6 +16,8 @@ interface Props {
   leading?: ReactNode;
   /** Makes the row a button with a chevron. */
   onPress?(): void;
+  /** Colors the label instead of adding the chevron, so that values stay aligned in a sum. */
+  isLink?: boolean;
   /** Rendered below the label and value. */
   children?: ReactNode;
 }
@@ -27,6 +29,7 @@ export function AmountRow({
   isTotal = false,
   leading,
   onPress,
+  isLink = false,
   children,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -34,19 +37,29 @@ export function AmountRow({
     <Row>
       {leading}
       <View style={styles.texts}>
-        <Text variant={isTotal ? 'strong' : 'caption'} soft={!isTotal} style={styles.label}>
+        <Text
+          variant={isTotal ? 'strong' : 'caption'}
+          soft={!isTotal}
+          tone={isLink && onPress ? 'gold' : undefined}
+          style={[styles.label, isLink && onPress && styles.link]}
+        >
           {label}
         </Text>
         <Text variant={isTotal ? 'title' : 'label'} style={styles.value}>
           {value}
         </Text>
       </View>
-      {onPress && <ChevronRight aria-hidden size={14} color={palette.soft} />}
+      {onPress && !isLink && <ChevronRight aria-hidden size={14} color={palette.soft} />}
     </Row>
   );
   if (!onPress) return <View accessible>{line}</View>;
   return (
-    <TouchableRipple borderless role="button" onPress={() => onPress()} style={styles.button}>
+    <TouchableRipple
+      borderless
+      role="button"
+      onPress={() => onPress()}
+      style={[styles.button, isLink && styles.linkButton]}
+    >
       <>
         {line}
         {children}
@@ -65,6 +78,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.field,
   },
+  // Overlaps the gaps around the row, so that it is spaced like the rows that are not buttons.
+  linkButton: { marginVertical: -space.md },
   texts: {
     flexGrow: 1,
     flexShrink: 1,
@@ -75,5 +90,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   label: { maxWidth: '100%' },
+  link: { textDecorationLine: 'underline' },
   value: { fontVariant: ['tabular-nums'] },
 });

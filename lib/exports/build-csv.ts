@@ -17,6 +17,7 @@ import {
   createPayoutColumns,
   listPayoutRows,
   listReturnRows,
+  type PayoutRow,
 } from '@/domain/reports/payout-export';
 import type { PlannedPayout } from '@/domain/reports/payout-plan';
 import { getFirstDay, getLastDay, type Period } from '@/domain/reports/period';
@@ -70,13 +71,7 @@ export function buildCsv(source: CsvSource, options: BuildOptions): Promise<CsvC
         ),
       );
     case 'payouts':
-      return collectRows(createPayoutColumns(organization), onProgress, async (appendRows) => {
-        const { period } = source;
-        const payoutsQuery = buildQuery(firestore, createPayoutExportSpec(orgId, period));
-        const returnsQuery = buildQuery(firestore, createReturnsSpec(orgId, period));
-        await fetchPages(payoutsQuery, (requests) => appendRows(listPayoutRows(requests)));
-        await fetchPages(returnsQuery, (advances) => appendRows(listReturnRows(advances, period)));
-      });
+      return buildPayoutsCsv(source.period, options);
     case 'log-events':
       return collectRows(createLogColumns(context), onProgress, (appendRows) =>
         fetchPages(createLogQuery(firestore, orgId, source.period), (documents) =>
@@ -90,6 +85,31 @@ export function buildCsv(source: CsvSource, options: BuildOptions): Promise<CsvC
         async (appendRows) => appendRows(listTransferRows(source.payouts)),
       );
   }
+}
+
+/** Sorts the formatted lines by date, because the pages arrive in order of submission. */
+async function buildPayoutsCsv(
+  period: Period,
+  { firestore, organization, onProgress }: BuildOptions,
+): Promise<CsvContent> {
+  const columns = createPayoutColumns(organization);
+  const lines: { instant: Instant; text: string }[] = [];
+
+  function appendRows(rows: PayoutRow[]): void {
+    for (const row of rows) {
+      lines.push({ instant: Date.parse(row.day), text: formatCsvRows(columns, [row]) });
+    }
+    onProgress?.(lines.length);
+  }
+
+  const payoutsQuery = buildQuery(firestore, createPayoutExportSpec(organization.id, period));
+  const returnsQuery = buildQuery(firestore, createReturnsSpec(organization.id, period));
+  await fetchPages(payoutsQuery, (requests) => appendRows(listPayoutRows(requests)));
+  await fetchPages(returnsQuery, (advances) => appendRows(listReturnRows(advances, period)));
+
+  lines.sort((left, right) => left.instant - right.instant);
+  const text = formatCsvHeader(columns) + lines.map((line) => line.text).join('');
+  return { text, rowCount: lines.length };
 }
 
 /** Formats each page as it arrives, so that only the text stays in memory. */

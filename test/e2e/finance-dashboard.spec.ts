@@ -114,7 +114,7 @@ for (const [figureName, { button, expectedRows }] of Object.entries(FIGURES)) {
 test('finance: the money out figure leads to the returns that it subtracts', async ({ open }) => {
   const finance = new FinancePage(await open(company.finance, '/dashboard'));
   await finance.getButton(/^Money out/).click();
-  await finance.getButton('See the returns').click();
+  await finance.getButton(/^Returned/).click();
   await expect(finance.requestRows).toHaveText([/Site survey\$50\.00/]);
 });
 

@@ -1,8 +1,9 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { ActionSheetIOS, Platform } from 'react-native';
 
 import type { FileToUpload } from '@/dev/client/drafts';
 import { submit } from '@/dev/client/requests';
@@ -14,6 +15,10 @@ import { renderApp, setOffline } from '@/test/support/render-app';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const showActionSheet = jest
+  .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+  .mockImplementation();
 
 beforeEach(() => {
   jest.mocked(shareAsync).mockReset();
@@ -30,18 +35,30 @@ async function pressButton(name: string): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+async function selectMenuItem(label: string): Promise<void> {
+  await pressButton('More actions');
+  if (Platform.OS === 'android') return userEvent.press(await screen.findByText(label));
+  const [{ options }, onSelect] = showActionSheet.mock.lastCall!;
+  await act(async () => onSelect(options.indexOf(label)));
+}
+
 async function waitForSharedFile(mimeType: string): Promise<File> {
   await waitFor(() =>
-    expect(shareAsync).toHaveBeenCalledWith(expect.any(String), expect.objectContaining({ mimeType })),
+    expect(shareAsync).toHaveBeenCalledWith(
+      expect.any(String),
+      expect.objectContaining({ mimeType }),
+    ),
   );
   return new File(jest.mocked(shareAsync).mock.lastCall![0]);
 }
 
-async function saveRecordWithFile(file: FileToUpload): Promise<{ html: string; pageCount: number }> {
+async function saveRecordWithFile(
+  file: FileToUpload,
+): Promise<{ html: string; pageCount: number }> {
   const { employee, finance } = await createCompany();
   const request = await submit(employee, {}, [file]);
   await renderApp(finance, `/requests/${request.id}`);
-  await pressButton('Save as PDF');
+  await selectMenuItem('Save as PDF');
 
   const sharedFile = await waitForSharedFile('application/pdf');
   const pdf = await PDFDocument.load(await sharedFile.bytes());
@@ -84,7 +101,10 @@ test('the PDF record appends the pages of a PDF receipt', async () => {
 });
 
 test('the PDF record notes a password-protected receipt that it cannot append', async () => {
-  const { html, pageCount } = await saveRecordWithFile({ name: 'locked.pdf', bytes: await lockedPdf() });
+  const { html, pageCount } = await saveRecordWithFile({
+    name: 'locked.pdf',
+    bytes: await lockedPdf(),
+  });
   expect(html).toContain('This PDF is protected');
   expect(pageCount).toBe(1);
 });

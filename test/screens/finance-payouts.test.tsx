@@ -15,7 +15,11 @@ afterEach(() => setOffline(false));
 test('the payout sheet records a claim with its offset', async () => {
   const company = await createCompany();
   const advance = await submitAndPayAdvance(company, 40_000);
-  const claim = await submitAndApprove(company, { title: 'Hotel', amountMinor: 55_000, advanceId: advance.id });
+  const claim = await submitAndApprove(company, {
+    title: 'Hotel',
+    amountMinor: 55_000,
+    advanceId: advance.id,
+  });
   await renderApp(company.finance, '/dashboard');
 
   await pressButton(/Hotel/);

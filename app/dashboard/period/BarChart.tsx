@@ -30,7 +30,7 @@ interface Props {
 
 export function BarChart({ title, hint, emptyMessage, color, bars }: Props): ReactElement {
   const { tones } = usePalette();
-  const maxValue = Math.max(1, ...bars.map(({ value }) => value));
+  const maxValue = Math.max(...bars.map(({ value }) => value)) || 1;
   const shape = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
 
   function renderBar({ key, label, value, valueText, onPress }: Bar): ReactElement {

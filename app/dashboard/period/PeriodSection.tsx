@@ -34,11 +34,11 @@ export function PeriodSection({ period, onChange }: Props): ReactElement {
           <Columns minWidth={MIN_COLUMN_WIDTH}>
             <>
               <PaidPerMonth summary={summary} />
-              <PeriodExports period={period} />
             </>
             <>
               <SpendByCategory summary={summary} />
               <DaysPerStage summary={summary} />
+              <PeriodExports period={period} />
             </>
           </Columns>
         )}

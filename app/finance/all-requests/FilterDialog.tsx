@@ -60,10 +60,8 @@ export function FilterDialog({ filters, onApply, onClose }: Props): ReactElement
         </>
       }
     >
-      <FieldRow>
-        <SelectField {...getFieldProps('status')} options={[anyOption, ...statusOptions]} />
-        <SelectField {...getFieldProps('type')} options={[anyOption, ...typeOptions]} />
-      </FieldRow>
+      <SelectField {...getFieldProps('status')} options={[anyOption, ...statusOptions]} />
+      <SelectField {...getFieldProps('type')} options={[anyOption, ...typeOptions]} />
       <SelectField {...getFieldProps('category')} options={[anyOption, ...categoryOptions]} />
       <MemberFilterField {...getFieldProps('submitterId')} />
       <MemberFilterField {...getFieldProps('approverId')} />

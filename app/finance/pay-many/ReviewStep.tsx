@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 
 import { ExportIcon } from '@/components/finance/ExportButton';
 import { PayoutDetailsFields } from '@/components/finance/PayoutDetailsFields';
@@ -63,6 +64,16 @@ export function ReviewStep({ payable, onBack, onPay }: Props): ReactElement {
   async function goBack(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) onBack();
   }
+
+  // Android's back button would otherwise close the route and discard the selection.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      void goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  });
 
   async function exportTransfers(details: PayoutDetails): Promise<void> {
     exportCsv({ kind: 'transfers', payouts, details, submitters });

@@ -5,7 +5,6 @@ import { Divider } from 'react-native-paper';
 
 import { AmountRow } from '@/components/finance/AmountRow';
 import { formatDeduction } from '@/components/finance/format';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { Period } from '@/domain/reports/period';
 import { usePeriodSummary } from '@/lib/api/totals';
@@ -40,6 +39,8 @@ export function MoneyOutCard({ period }: { period: Period }): ReactElement | nul
         <AmountRow
           label={t('dashboard.paidPerMonth.returned')}
           value={formatDeduction(summary.returnedMinor, currency)}
+          isLink
+          onPress={openReturns}
         />
       )}
       <Divider />
@@ -48,9 +49,6 @@ export function MoneyOutCard({ period }: { period: Period }): ReactElement | nul
         label={t('dashboard.paidPerMonth.net')}
         value={moneyText(summary.netPaidMinor, currency)}
       />
-      {summary.returnedMinor > 0 && (
-        <Button variant="link" label={t('finance.reports.openReturns')} onPress={openReturns} />
-      )}
     </Card>
   );
 }

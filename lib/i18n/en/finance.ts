@@ -50,7 +50,6 @@ export const finance = {
     oldestFirst: 'Oldest first',
     turnaroundHint: 'From submission to final approval',
     neededBy: 'Needed by {{day}}',
-    openReturns: 'See the returns',
     empty: { title: 'Nothing to show', message: 'No request counts toward this figure yet.' },
   },
 
