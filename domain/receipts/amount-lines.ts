@@ -83,6 +83,8 @@ function parseLine(text: string, currency: string, usesDecimals: boolean): Amoun
 
   const amount = parseMinor(integer, currency);
   if (!usesDecimals) return { kind, amounts: [amount], candidates: [amount] };
+  // As in "Visa 4417", the last digits of the card number.
+  if (kind === 'card') return null;
   return {
     kind,
     amounts: [],

@@ -38,7 +38,7 @@ const COUNTRY_PATTERNS: Record<string, RegExp> = {
   CHF: /\bCHE ?-\d{3}/,
   EUR: /\b(DE ?\d{9}|ATU ?\d{8}|FR ?\d\d ?\d{9}|NL ?\d{9}B ?\d\d)\b|\bSIRE[TN]\b|\bP(ARTITA|\.) ?IVA/,
   GBP: /VAT.*\bGB ?\d{3}|\b[A-Z]{1,2} ?\d[\dA-Z]? ?\d[A-Z] ?[A-Z]$[^]*\bVAT/m,
-  INR: /\bGSTIN(?!C|V)|\b[CS] ?GST\b|FSSAI|\bINDIA\W*\d{6}\b/,
+  INR: /\bGSTIN(?!C|V)|\b[CS] ?GST\b|FSSAI|\d\d[A-Z]{5}\d{4}[A-Z]\d|\bINDIA\W*\d{6}\b/,
   MXN: /\bRFC[: ]*[A-Z ]{3,6}\d{6}/,
   MYR: /\bSDN\W*BHD/,
   SGD: /SINGAPORE ?\d{6}/,

@@ -20,6 +20,14 @@ describe.each(Object.entries(SAMPLE_RECEIPTS))('%s', (_name, { text, expected })
 });
 
 describe('total', () => {
+  test('pairs labels with a column of amounts that curled paper has shifted', () => {
+    const boxes = createTextBoxes('Subtotal | 17.00 \n Tax | 1.45 \n Total | 18.45');
+    const shiftedBoxes = boxes.map((box) =>
+      /\d/.test(box.text) ? { ...box, y: box.y + 24 } : box,
+    );
+    expect(parseReceipt(shiftedBoxes, CONTEXT).totalMinor).toBe(1845);
+  });
+
   test.each([
     ['cash less change', 'Lunch | 12.40 / ~~~ | 12.40 / Cash | 20.00 / Change | 7.60', 1240],
     ['subtotal plus tax', 'Subtotal | 10.00 / Tax | 0.80 / ~~~ | 10.80', 1080],
@@ -62,6 +70,7 @@ describe('total', () => {
     ['a garbled label', 'Tatal Amount Payabie | 8.50', 850],
     ['a dropped decimal point', 'Tea | 12.00 / Total | 1200 / Cash | 50.00 / Change | 38.00', 1200],
     ['a note on included tax', 'Total | 7.50 / Total incl. tax 6% | 0.42', 750],
+    ['the last digits of a card', 'Fare | 23.25 / Total | 23.25 / VISA 1234', 2325],
     ['whole units', 'Fare | 45 / Total | 45', 4500],
   ])('handles %s', (_title, text, expected) => {
     expect(parseText(text).totalMinor).toBe(expected);

@@ -1,14 +1,11 @@
-import { parseAmountLines } from './amount-lines';
+import { selectAmounts } from './amounts';
 import type { ReadingContext } from './context';
 import { selectCurrency } from './currency';
 import { selectDate } from './date';
 import { selectMerchant } from './merchant';
 import type { ReceiptReading } from './reading';
-import { resolveKinds } from './resolve-kinds';
 import { groupIntoRows } from './rows';
-import { selectTax } from './tax';
 import type { TextBox } from './text-box';
-import { selectTotal } from './total';
 
 /** Row grouping is quadratic in the boxes. A document above either limit is not a receipt. */
 const MAX_BOX_COUNT = 2000;
@@ -22,12 +19,11 @@ export function parseReceipt(boxes: TextBox[], context: ReadingContext): Receipt
 
   const rows = groupIntoRows(boxes);
   const currency = selectCurrency(rows, context);
-  const lines = currency === null ? [] : resolveKinds(parseAmountLines(rows, currency));
-  const totalMinor = selectTotal(lines);
+  const amounts =
+    currency === null ? { totalMinor: null, taxMinor: null } : selectAmounts(boxes, currency);
   return {
     currency,
-    totalMinor,
-    taxMinor: totalMinor === null ? null : selectTax(lines, totalMinor),
+    ...amounts,
     date: selectDate(rows, currency, context),
     merchant: selectMerchant(rows),
   };

@@ -24,8 +24,11 @@ const MIN_SCORE_MARGIN = 1;
 /** Cash rounding always yields a multiple of this many minor units. */
 const ROUNDING_STEP = 5;
 
-/** Scores each amount by its label, the payment and arithmetic. Returns null unless one leads. */
-export function selectTotal(lines: AmountLine[]): number | null {
+/**
+ * Scores each amount by its label, the payment and arithmetic, and returns the highest `score`.
+ * `totalMinor` is null unless one amount clearly leads.
+ */
+export function selectTotal(lines: AmountLine[]): { totalMinor: number | null; score: number } {
   const derivations = findDerivations(lines);
   const [best, runnerUp] = unique(lines.flatMap(({ candidates }) => candidates))
     .filter((amount) => amount > 0)
@@ -37,8 +40,9 @@ export function selectTotal(lines: AmountLine[]): number | null {
         scoreArithmetic(amount, lines, derivations),
     }))
     .sort((a, b) => b.score - a.score);
-  if (!best || best.score < MIN_SCORE) return null;
-  return best.score - (runnerUp?.score ?? 0) >= MIN_SCORE_MARGIN ? best.amount : null;
+  if (!best) return { totalMinor: null, score: 0 };
+  const requiredScore = Math.max(MIN_SCORE, (runnerUp?.score ?? 0) + MIN_SCORE_MARGIN);
+  return { totalMinor: best.score >= requiredScore ? best.amount : null, score: best.score };
 }
 
 function scoreLabels(amount: number, lines: AmountLine[]): number {
@@ -93,8 +97,8 @@ function isBeforeTip(amount: number, lines: AmountLine[]): boolean {
 }
 
 /**
- * Compares `amount` with the subtotal plus its additions. Detects one wrong digit, and a currency
- * symbol read as a leading digit, such as ₹472 as 7472.
+ * Compares `amount` with the subtotal plus its additions. Detects one wrong digit, and a wrong
+ * magnitude, as when the symbol of ₹472 is read as a digit.
  */
 function isMisread(amount: number, lines: AmountLine[]): boolean {
   const index = lines.findIndex(({ candidates }) => candidates.includes(amount));
@@ -105,6 +109,7 @@ function isMisread(amount: number, lines: AmountLine[]): boolean {
   const hasAdditions = !parts.includes(expected);
   return (
     amount > 2 * expected ||
+    amount < expected / 5 ||
     (hasAdditions && getEditDistance([...`${amount}`], [...`${expected}`]) === 1)
   );
 }
