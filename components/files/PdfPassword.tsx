@@ -6,31 +6,36 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/IconTile';
 import { PasswordField } from '@/components/ui/PasswordField';
+import { Row } from '@/components/ui/Row';
+import { Titles } from '@/components/ui/Titles';
 import { column, space } from '@/constants/layout';
 
 interface Props {
-  /** The password that was just tried in vain. */
-  refused?: string;
+  /** The last password entered, if it did not open the PDF. */
+  rejectedPassword?: string;
   onSubmit(password: string): void;
 }
 
-export function PdfPassword({ refused, onSubmit }: Props): ReactElement {
+export function PdfPassword({ rejectedPassword, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit, setError } = useForm({
-    defaultValues: { password: refused ?? '' },
+    defaultValues: { password: rejectedPassword ?? '' },
   });
   const submit = handleSubmit(({ password }) => onSubmit(password));
 
   useEffect(() => {
-    if (refused !== undefined) setError('password', { message: t('files.locked.wrong') });
-  }, [refused, setError, t]);
+    if (rejectedPassword !== undefined) setError('password', { message: t('files.locked.wrong') });
+  }, [rejectedPassword, setError, t]);
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <EmptyState icon={Lock} title={t('files.locked.title')} message={t('files.locked.message')} />
       <Card>
+        <Row>
+          <IconTile icon={Lock} tone="navy" />
+          <Titles title={t('files.locked.title')} subtitle={t('files.locked.message')} />
+        </Row>
         <PasswordField
           control={control}
           name="password"
@@ -46,5 +51,5 @@ export function PdfPassword({ refused, onSubmit }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { ...column, maxWidth: 460, padding: space.lg, paddingTop: 0 },
+  content: { ...column, maxWidth: 460, padding: space.lg },
 });

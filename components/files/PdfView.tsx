@@ -14,7 +14,7 @@ export default function PdfView(props: FileViewProps): ReactElement {
   }
 
   return locked ? (
-    <PdfPassword refused={password} onSubmit={tryPassword} />
+    <PdfPassword rejectedPassword={password} onSubmit={tryPassword} />
   ) : (
     <PdfPages {...props} password={password} onLocked={() => setLocked(true)} />
   );

@@ -19,7 +19,7 @@ export const files = {
   },
   locked: {
     title: 'This PDF is locked',
-    message: 'Enter its password to read it. The password stays on this device.',
+    message: 'Its password stays on this device.',
     password: 'PDF password',
     wrong: 'That password doesn’t open this PDF',
     action: 'Unlock',
