@@ -1,7 +1,7 @@
 import { MAX_FILE_BYTES, type FileType } from '@/domain/files/attachment';
 import { keptPhotoSize } from '@/domain/files/photo-size';
 
-import { withPdf } from './open-pdf';
+import { readPdf } from './open-pdf';
 import { openPhoto, type Photo } from './open-photo';
 import { orDamaged } from './or-damaged';
 
@@ -27,7 +27,7 @@ export function prepareFile(bytes: Buffer, mimeType: FileType): Promise<Prepared
 
 async function prepare(bytes: Buffer, mimeType: FileType): Promise<PreparedFile> {
   if (mimeType === 'application/pdf') {
-    await withPdf(bytes, (pdf) => pdf.getPage(pdf.numPages));
+    await readPdf(bytes, (pdf) => pdf.getPage(pdf.numPages));
     return { mimeType, full: bytes };
   }
   return orDamaged(encodePhoto(await openPhoto(bytes, mimeType), mimeType));

@@ -21,6 +21,7 @@ export async function extractPdfText(pdf: PDFDocumentProxy): Promise<TextBox[]> 
     const digitCount = textLayer.flatMap(({ text }) => text.match(/\d/g) ?? []).length;
     const needsOcr = digitCount < MIN_TEXT_LAYER_DIGIT_COUNT && pageNumber <= MAX_OCR_PAGE_COUNT;
     const pageBoxes = needsOcr ? await recognizePage(page) : textLayer;
+    page.cleanup();
 
     const previousBottom = boxes.reduce((max, { y, height }) => Math.max(max, y + height), 0);
     const pageTop = pageBoxes.reduce((min, { y, height }) => Math.min(min, y - height), Infinity);
