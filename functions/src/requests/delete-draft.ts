@@ -28,7 +28,7 @@ export async function discardDraft(
   const requestRef = doc(paths.requests(orgId), id);
   const tombstoneRef = doc(tombstones(orgId), id);
   await runOptimisticTransaction(async (tx) => {
-    const [request, tombstone] = await Promise.all([read(requestRef, tx), read(tombstoneRef)]);
+    const [request, tombstone] = await Promise.all([read(requestRef, tx), read(tombstoneRef, tx)]);
     if (tombstone) return;
     if (request && request.submitterId !== submitterId) refuse('notFound');
     if (request && request.status !== 'draft') refuse('alreadyUpdated');
