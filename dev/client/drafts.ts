@@ -53,9 +53,13 @@ export function createFields(overrides: Partial<RequestFields> = {}): RequestFie
   };
 }
 
-export async function saveDraft(person: Person, given?: Partial<RequestFields>): Promise<Draft> {
+export async function saveDraft(
+  person: Person,
+  overrides?: Partial<RequestFields>,
+  createdAt = Date.now(),
+): Promise<Draft> {
   const { currency } = await person.read(paths.organizations(), person.orgId);
-  const fields = createFields(given);
+  const fields = createFields(overrides);
   const draft: Draft = {
     ...fields,
     id: randomUUID(),
@@ -67,8 +71,8 @@ export async function saveDraft(person: Person, given?: Partial<RequestFields>):
     originalAmountText: '',
     taxText: '',
     revision: 1,
-    createdAt: Date.now(),
-    updatedAt: Date.now(),
+    createdAt,
+    updatedAt: createdAt,
   };
   await setDoc(doc(person.firestore, paths.requests(person.orgId), draft.id), toStored(draft));
   return draft;

@@ -1,47 +1,99 @@
-import { addDays } from '@/domain/days';
+import { addDays, DAY_MS, dayAt, HOUR_MS, type Instant } from '@/domain/days';
 import type { SubmittedRequest } from '@/domain/requests/request';
-import { createFields, saveDraft, today } from '../client/drafts';
-import { approve, pay, reject, requestChanges, submit, withdraw } from '../client/requests';
+import { createFields, saveDraft, upload } from '../client/drafts';
+import { UTC_OFFSET_MINUTES, type Person } from '../client/person';
+import { approve, pay, reject, requestChanges, reread, withdraw } from '../client/requests';
 import type { Stack } from '../stack/stack';
-import { DEMO_CLAIMS, type DemoClaim } from './claims';
-import { DEMO_CURRENCY, foundDemoCompany, type DemoStaff } from './company';
+import { backdatePerson } from './backdate';
+import { createDemoCompany, DEMO_CURRENCY, type DemoStaff } from './company';
+import { PAST_REQUESTS } from './history';
 import { drawReceipt, totalOf } from './receipt';
+import { RECENT_REQUESTS, type DemoRequest } from './requests';
 
-/** Fills empty emulators with a company, by the same commands that the app sends. */
+const ADVANCE_LEAD_DAYS = 7;
+
+/** Creates the demo company in empty emulators, with the commands that the app sends. */
 export async function seedDemo(stack: Stack): Promise<DemoStaff> {
-  const staff = await foundDemoCompany(stack);
-  for (const claim of DEMO_CLAIMS) await enter(claim, staff);
+  const staff = await createDemoCompany(stack);
+  const idsByTitle = new Map<string, string>();
+  for (const demo of [...PAST_REQUESTS, ...RECENT_REQUESTS]) {
+    const advanceId = demo.advanceTitle && idsByTitle.get(demo.advanceTitle);
+    idsByTitle.set(demo.title, await seedRequest(demo, staff, advanceId));
+  }
   return staff;
 }
 
-async function enter(claim: DemoClaim, staff: DemoStaff): Promise<unknown> {
-  const { by, merchant, items, state } = claim;
-  const day = addDays(today(), claim.day);
+/** Returns the id of the new request. */
+async function seedRequest(
+  demo: DemoRequest,
+  staff: DemoStaff,
+  advanceId?: string,
+): Promise<string> {
+  const { merchant, items } = demo;
+  const createdAt = Date.now() - demo.ageDays * DAY_MS;
+  const day = dayAt(createdAt, UTC_OFFSET_MINUTES);
+  const submitter = backdatePerson(staff[demo.submitter], createdAt);
   const fields = createFields({
-    ...claim,
-    ...(merchant ? { expenseDate: day } : { type: 'advance', neededBy: day }),
+    ...demo,
+    ...(merchant
+      ? { expenseDate: day }
+      : { type: 'advance', neededBy: addDays(day, ADVANCE_LEAD_DAYS) }),
     amountMinor: totalOf(items),
+    advanceId,
   });
-  if (state === 'draft') return saveDraft(staff[by], fields);
+  const draft = await saveDraft(submitter, fields, createdAt);
+  if (demo.state === 'draft') return draft.id;
 
-  const bytes = merchant && (await drawReceipt({ merchant, day, items, currency: DEMO_CURRENCY }));
-  const files = bytes ? [{ name: `${merchant}.jpg`, bytes }] : [];
-  return carryOn(await submit(staff[by], fields, files), claim, staff);
+  if (merchant) {
+    const bytes = await drawReceipt({ merchant, day, items, currency: DEMO_CURRENCY });
+    const receipt = await upload(submitter, draft.id, { name: `${merchant}.jpg`, bytes });
+    fields.attachmentIds = [receipt.id];
+  }
+  await submitter.run('submit', { requestId: draft.id, fields });
+  const request = await reread(submitter, draft);
+  await postThread(request, demo, staff);
+  await moveToState(request, demo, staff);
+  return request.id;
 }
 
-async function carryOn(
-  submitted: SubmittedRequest,
-  { by, state, comment }: DemoClaim,
+function getInstantAfter({ submittedAt }: SubmittedRequest, hours: number): Instant {
+  return submittedAt + hours * HOUR_MS;
+}
+
+async function postThread(
+  request: SubmittedRequest,
+  { submitter, thread }: DemoRequest,
+  staff: DemoStaff,
+): Promise<void> {
+  if (!thread) return;
+  const postComment = (author: Person, comment: string, hours: number): Promise<void> =>
+    backdatePerson(author, getInstantAfter(request, hours)).run('addComment', {
+      requestId: request.id,
+      comment,
+    });
+  await postComment(staff.omar, thread.question, 2);
+  await postComment(staff[submitter], thread.answer, 3);
+}
+
+async function moveToState(
+  request: SubmittedRequest,
+  { submitter, state, comment }: DemoRequest,
   staff: DemoStaff,
 ): Promise<SubmittedRequest> {
-  const { omar: manager, farah: finance } = staff;
-  if (state === 'pending') return submitted;
-  if (state === 'withdrawn') return withdraw(staff[by], submitted);
-  if (state === 'rejected') return reject(manager, submitted, comment);
-  if (state === 'changes_requested') return requestChanges(manager, submitted, comment);
+  const decidedAt = getInstantAfter(request, 20);
+  const manager = backdatePerson(staff.omar, decidedAt);
+  if (state === 'pending') return request;
+  if (state === 'withdrawn') return withdraw(backdatePerson(staff[submitter], decidedAt), request);
+  if (state === 'rejected') return reject(manager, request, comment);
+  if (state === 'changes_requested') return requestChanges(manager, request, comment);
 
-  const passed = await approve(manager, submitted, comment);
-  if (state === 'with_finance') return passed;
-  const approved = passed.status === 'pending' ? await approve(finance, passed) : passed;
-  return state === 'paid' ? pay(finance, approved, { reference: 'ACH run 0412' }) : approved;
+  const reviewed = await approve(manager, request, comment);
+  if (state === 'with_finance') return reviewed;
+  const finance = backdatePerson(staff.farah, getInstantAfter(request, 50));
+  const approved = reviewed.status === 'pending' ? await approve(finance, reviewed) : reviewed;
+  if (state === 'approved') return approved;
+
+  const paidAt = getInstantAfter(request, 96);
+  const paidOn = dayAt(paidAt, UTC_OFFSET_MINUTES);
+  return pay(backdatePerson(staff.farah, paidAt), approved, { paidOn, reference: `ACH ${paidOn}` });
 }

@@ -45,11 +45,11 @@ script(async () => {
 
   const listenOn = phone ? '0.0.0.0' : demoStack.host;
   const output = await startEmulators(demoStack, { listenOn, webUrl, watch: true });
-  output.on('line', showIfUseful);
 
   console.log('Seeding the demo company and bundling the app…');
   const stopped = startDevServer(port, phone).exitCode.then(exit);
   await Promise.all([seedDemo(demoStack), warmDevServer(port)]);
   console.log(welcome(webUrl, phone));
+  output.on('line', showIfUseful);
   await stopped;
 });

@@ -2,122 +2,142 @@ import type { SubmittedStatus } from '@/domain/requests/request';
 import type { DemoStaff } from './company';
 import type { Purchase } from './receipt';
 
-export interface DemoClaim {
-  by: keyof DemoStaff;
+export interface DemoRequest {
+  submitter: keyof DemoStaff;
   title: string;
   category: string;
-  /** Days from today: past for an expense, ahead for an advance. */
-  day: number;
-  /** An advance has none, and so no receipt. */
+  /** Days since the submission. */
+  ageDays: number;
+  /** Omitted for an advance, which has no receipt. */
   merchant?: string;
   items: Purchase['items'];
   description?: string;
-  /** How far it has come. */
+  /** The title of an earlier advance that this reimbursement names. */
+  advanceTitle?: string;
+  /** `with_finance` is `pending` at the second stage. */
   state: SubmittedStatus | 'draft' | 'with_finance';
-  /** What the manager said. */
+  /** The comment on the manager's decision. */
   comment?: string;
+  /** The manager's question and the submitter's answer, posted before any decision. */
+  thread?: { question: string; answer: string };
 }
 
-export const DEMO_CLAIMS: DemoClaim[] = [
+/** One or more requests in every status. */
+export const RECENT_REQUESTS: DemoRequest[] = [
   {
-    by: 'dana',
+    submitter: 'dana',
     title: 'Flight to the Denver site survey',
     category: 'travel',
-    day: -24,
+    ageDays: 24,
     merchant: 'Summit Air',
     items: { 'OAK-DEN return': 548_00, 'Checked bag': 70_00 },
     description: 'Roof survey for the Aurora school district bid.',
     state: 'paid',
   },
   {
-    by: 'lee',
+    submitter: 'lee',
     title: 'Safety boots and gloves',
     category: 'supplies',
-    day: -19,
+    ageDays: 19,
     merchant: 'Ironside Workwear',
     items: { 'Steel-toe boots': 139_99, 'Insulated gloves': 42_50 },
     state: 'paid',
   },
   {
-    by: 'dana',
+    submitter: 'dana',
     title: 'Headphones for the flight',
     category: 'other',
-    day: -24,
+    ageDays: 24,
     merchant: 'Gate 12 Electronics',
     items: { Headphones: 179_00 },
     state: 'rejected',
     comment: 'We don’t cover personal electronics. IT has loaners for next time.',
   },
   {
-    by: 'dana',
+    submitter: 'dana',
     title: 'Airport parking',
     category: 'transport',
-    day: -22,
+    ageDays: 22,
     merchant: 'Bayside Park & Fly',
     items: { 'Economy lot, 3 days': 54_00 },
     state: 'withdrawn',
   },
   {
-    by: 'lee',
+    submitter: 'dana',
+    title: 'Advance for the Reno install',
+    category: 'travel',
+    ageDays: 12,
+    items: { Estimate: 400_00 },
+    description: 'Fuel and meals for a week on site.',
+    state: 'paid',
+  },
+  {
+    submitter: 'lee',
     title: 'Installer certification course',
     category: 'training',
-    day: -9,
+    ageDays: 9,
     merchant: 'Westgate Institute',
     items: { 'Two-day course': 650_00, 'Exam fee': 125_00 },
     state: 'approved',
     comment: 'Agreed in our last review.',
   },
   {
-    by: 'dana',
-    title: 'Train to the Fresno plant',
+    submitter: 'dana',
+    title: 'Fuel for the Reno install',
     category: 'travel',
-    day: -7,
-    merchant: 'Valley Rail',
-    items: { 'Oakland-Fresno return': 86_00 },
+    ageDays: 7,
+    merchant: 'Donner Fuel Stop',
+    items: { 'Diesel, 20 gal': 86_00 },
+    advanceTitle: 'Advance for the Reno install',
     state: 'approved',
   },
   {
-    by: 'lee',
+    submitter: 'lee',
     title: 'Trade show in Phoenix',
     category: 'travel',
-    day: 12,
+    ageDays: 4,
     items: { Estimate: 1200_00 },
     description: 'Three nights, meals and booth supplies.',
     state: 'with_finance',
   },
   {
-    by: 'dana',
+    submitter: 'dana',
     title: 'Dinner with Aurora schools',
     category: 'meals',
-    day: -5,
+    ageDays: 5,
     merchant: 'Juniper Kitchen',
     items: { 'Dinner for 4': 168_40, Tip: 32_00 },
     state: 'changes_requested',
     comment: 'Please add who attended.',
   },
   {
-    by: 'lee',
+    submitter: 'lee',
     title: 'Crew lunch',
     category: 'meals',
-    day: -2,
+    ageDays: 2,
     merchant: 'Taqueria del Sol',
-    items: { 'Burrito x6': 77_70, 'Agua fresca x5': 18_50 },
+    // Above the category's limit, so reviewers see a warning.
+    items: { 'Burrito x12': 155_40, 'Agua fresca x10': 37_00 },
     state: 'pending',
+    thread: {
+      question: 'That is more than usual. How many people was it for?',
+      answer: 'Twelve. Both crews stayed late to finish the Hayward roof.',
+    },
   },
   {
-    by: 'dana',
+    submitter: 'dana',
     title: 'Printer paper',
     category: 'supplies',
-    day: 0,
+    ageDays: 0,
     merchant: 'Inkwell Office',
     items: { 'Letter, 5 reams': 21_99 },
     state: 'draft',
   },
   {
-    by: 'dana',
+    submitter: 'dana',
     title: 'Hotel, client visit',
     category: 'lodging',
-    day: -1,
+    ageDays: 1,
     merchant: 'The Alder Hotel',
     items: { 'Room, 2 nights': 358_00, 'City tax': 54_00 },
     description: 'Two nights in Sacramento for the contract signing.',
