@@ -1,11 +1,21 @@
 import { TestEnvironment } from 'jest-environment-node';
 
-/** React Native's test environment, holding on to Node's `fetch`, which Expo is about to replace. */
+/**
+ * Jest's transforms block the event loop for longer than a server's keep-alive timeout, and the
+ * next request would then be sent on a socket that the server has closed.
+ */
+const fetchWithoutKeepAlive: typeof fetch = async (input, init) => {
+  const request = new Request(input, init);
+  request.headers.set('Connection', 'close');
+  return fetch(request, { signal: init?.signal });
+};
+
+/** React Native's test environment, plus `nodeFetch`, because Expo replaces the global `fetch`. */
 export default class PhoneEnvironment extends TestEnvironment {
   override customExportConditions = ['require', 'react-native'];
 
   override async setup(): Promise<void> {
     await super.setup();
-    this.global.nodeFetch = fetch;
+    this.global.nodeFetch = fetchWithoutKeepAlive;
   }
 }
