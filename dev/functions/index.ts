@@ -1,6 +1,7 @@
 import './stay-local';
 import { createFunctions } from '@/functions/src/create-functions';
 import { createMailbox } from '../mailbox';
+import { writeOneDocument } from './baseline';
 
-// A function runs in its bundle's folder, which is inside its stack's.
-export = createFunctions({ mailSender: createMailbox('..') });
+// A function's working directory is its bundle directory, a child of the stack's directory.
+export = { ...createFunctions({ mailSender: createMailbox('..') }), writeOneDocument };

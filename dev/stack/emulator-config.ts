@@ -64,6 +64,6 @@ export async function emulatorEnvironment(stack: LocalStack): Promise<Record<str
     FUNCTIONS_DISCOVERY_TIMEOUT: '60',
     // Every concurrent call costs a worker process and its cold start.
     FUNCTIONS_EMULATOR_PARALLEL: '4',
-    JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-Xms64m -Xmx1g -XX:+UseSerialGC',
+    JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-Xms64m -XX:+UseSerialGC',
   };
 }

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { readdirSync, statSync, utimesSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+import compression from 'compression';
 import express from 'express';
 import { ROOT, type LocalStack } from './local-stacks';
 import { requireFreePorts } from './prerequisites';
@@ -15,17 +17,24 @@ const SOURCES = [
   ...['dev/index.ts', 'dev/emulated-services.ts'],
 ];
 
-/** Serves the app as a static server would, exporting it first if its source has changed. */
+/** Serves the development entry's web export, after exporting it again if it is stale. */
 export async function serveWebBuild(stack: LocalStack): Promise<void> {
   await requireFreePorts([stack.ports.web]);
-  const folder = path.join(stack.folder, 'web');
-  await exportIfStale(folder);
+  const outputDirectory = path.join(stack.folder, 'web');
+  await exportIfStale(outputDirectory);
+  await serveDirectory(outputDirectory, stack.host, stack.ports.web);
+}
 
+/** Serves a web export as docs/deployment.md describes, and returns its origin. */
+export async function serveDirectory(root: string, host: string, port: number): Promise<string> {
   const server = express()
-    .use(express.static(folder))
-    .use((_request, response) => response.sendFile('index.html', { root: folder }))
-    .listen(stack.ports.web, stack.host);
+    .use(compression())
+    .use('/_expo', express.static(path.join(root, '_expo'), { immutable: true, maxAge: '1y' }))
+    .use(express.static(root))
+    .use((_request, response) => response.sendFile('index.html', { root }))
+    .listen(port, host);
   await once(server, 'listening');
+  return `http://${host}:${(server.address() as AddressInfo).port}`;
 }
 
 async function exportIfStale(folder: string): Promise<void> {

@@ -24,7 +24,7 @@ export const test = base.extend<Fixtures>({
     const errors: string[] = [];
 
     await provide(async (person, path = '/', options) => {
-      const storageState = person ? signedIn(person) : undefined;
+      const storageState = person ? createStorageState(person) : undefined;
       const context = await browser.newContext({ storageState, ...options });
       contexts.push(context);
       context.on('weberror', (thrown) => errors.push(thrown.error().stack ?? `${thrown.error()}`));
@@ -44,8 +44,8 @@ export const test = base.extend<Fixtures>({
 
 export { expect };
 
-/** What Firebase Auth leaves in a browser after a sign-in. */
-function signedIn({ auth, stack }: Person): BrowserContextOptions['storageState'] {
+/** Returns the local storage that Firebase Auth writes on sign-in. */
+export function createStorageState({ auth, stack }: Person): BrowserContextOptions['storageState'] {
   const name = `firebase:authUser:${settingsFor(stack).firebase.apiKey}:[DEFAULT]`;
   const localStorage = [{ name, value: JSON.stringify(auth.currentUser) }];
   return { cookies: [], origins: [{ origin: urlOf(stack, 'web'), localStorage }] };
