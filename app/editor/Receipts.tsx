@@ -83,10 +83,10 @@ export function Receipts({ start, form, files, attach }: Props): ReactElement {
             {error.message}
           </Text>
         )}
-        {problems.length > 0 && <Notice tone="red" message={problems.join('\n')} />}
         {type === 'reimbursement' && attach.firstPickResults && (
           <SplitOffer start={start} pickResults={attach.firstPickResults} />
         )}
+        {problems.length > 0 && <Notice tone="red" message={problems.join('\n')} />}
         <ReadingNotice requestId={start.id} />
         {attach.cameraError && (
           <ButtonRow>

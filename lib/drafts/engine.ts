@@ -36,7 +36,7 @@ export function startEngine(services: Services): () => void {
     useDrafts.subscribe((state, before) => updateWorkers(state.drafts, before.drafts)),
     onlineManager.subscribe(wakeWorkers),
     focusManager.subscribe(wakeWorkers),
-    startReadingQueue(services),
+    startReadingQueue(services, syncNow),
   ];
   updateWorkers(useDrafts.getState().drafts, {});
 

@@ -8,7 +8,7 @@ import { requestReceiptReading } from '../media/read-receipt';
 import type { Services } from '../services';
 import { heldDraft, useDrafts } from '../stores/drafts';
 import { fetchLastCategory } from './last-category';
-import { listUnreadFiles, type LocalDraft } from './local-draft';
+import { isUnsynced, listUnreadFiles, type LocalDraft } from './local-draft';
 import { storeReading } from './readings';
 
 const UNREADABLE_RECEIPT: Receipt = {
@@ -17,9 +17,12 @@ const UNREADABLE_RECEIPT: Receipt = {
 
 /**
  * Requests a reading of each uploaded receipt, one at a time, until the returned function is
- * called. It is independent of the sync workers, so uploads and Submit never wait for it.
+ * called. Uploads and Submit never wait for it.
  */
-export function startReadingQueue(services: Services): () => void {
+export function startReadingQueue(
+  services: Services,
+  syncDraft: (draftId: string) => Promise<void>,
+): () => void {
   const queuedFileIds = new Set<string>();
   let queue = Promise.resolve();
   let isStopped = false;
@@ -39,9 +42,17 @@ export function startReadingQueue(services: Services): () => void {
     // A submitted draft is no longer held. Its files are still read, for the reviewers' warning.
     const isRemoved = heldDraft(draft.id)?.form.attachmentIds.includes(fileId) === false;
     const receipt = isStopped || isRemoved ? null : await readReceipt(services, draft, fileId);
+    if (receipt) await pullRemoteChanges(draft.id);
     if (receipt && !isStopped) await storeReading(draft.id, fileId, receipt);
     queuedFileIds.delete(fileId);
     enqueueUnreadFiles();
+  }
+
+  /** Applied to a stale but unedited draft, a suggestion would conflict and fork the draft. */
+  async function pullRemoteChanges(draftId: string): Promise<void> {
+    const draft = heldDraft(draftId);
+    // The worker records and retries a failed sync.
+    if (draft && !isUnsynced(draft)) await syncDraft(draftId).catch(() => undefined);
   }
 
   const unsubscribeFromDrafts = useDrafts.subscribe(enqueueUnreadFiles);
