@@ -143,3 +143,17 @@ test('finance: the period is kept after returning from a list', async ({ open })
 
   await expect(lastMonth).toBeChecked();
 });
+
+test('finance: the "No approver" figure opens the requests that nobody can review', async ({
+  open,
+}) => {
+  const { admin, finance: financeMember } = await createCompany();
+  // The only admin's request falls back to finance, and then to nobody.
+  await submit(admin, { type: 'advance', title: 'Conference' });
+  await admin.run('setActive', { memberId: financeMember.id, active: false });
+  const dashboard = new FinancePage(await open(admin, '/dashboard'));
+
+  await dashboard.getButton(/^No approver/).click();
+
+  await expect(dashboard.requestRows).toHaveText([/Conference/]);
+});
