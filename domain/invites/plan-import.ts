@@ -45,6 +45,13 @@ export function planImport(rows: RosterRow[], contacts: Contact[]): PlannedRow[]
   });
 }
 
+/** Sorted by `email`, so that the server can look up each batch with one range query. */
+export function listInvitees(plan: PlannedRow[]): Invitee[] {
+  return plan
+    .flatMap((row) => ('invitee' in row ? row.invitee : []))
+    .sort((left, right) => (left.email < right.email ? -1 : 1));
+}
+
 function groupByEmail(rows: RosterRow[]): Map<string, RosterRow[]> {
   const groups = new Map<string, RosterRow[]>();
   for (const row of rows) groups.set(row.email, [...(groups.get(row.email) ?? []), row]);

@@ -43,7 +43,8 @@ export function ImportScreen(): ReactElement {
     },
   });
 
-  useLeaveGuard(pastedText !== '' && !isDone);
+  const hasInput = pastedText !== '' || Boolean(plan.data);
+  useLeaveGuard(hasInput && !isDone);
   useEffect(() => {
     if (isDone) navigation.dispatch(StackActions.popTo('Invites'));
   }, [isDone, navigation]);

@@ -7,7 +7,7 @@ import { ChoicePills } from '@/components/ui/ChoicePills';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { column, space } from '@/constants/layout';
-import type { PlannedRow } from '@/domain/invites/plan-import';
+import { listInvitees, type PlannedRow } from '@/domain/invites/plan-import';
 
 import { PlannedRowCard } from './PlannedRowCard';
 import { SendBar } from './SendBar';
@@ -38,7 +38,7 @@ export function Preview({
   const filterRows = (value: Filter): PlannedRow[] =>
     rows.filter(({ outcome }) => value === 'all' || outcome === value);
   const problemCount = filterRows('problem').length;
-  const invitees = rows.flatMap((planned) => ('invitee' in planned ? planned.invitee : []));
+  const invitees = listInvitees(rows);
   const options = FILTERS.flatMap((value) => {
     const total = filterRows(value).length;
     return total > 0 ? { value, label: t(`invites.import.filter.${value}`, { total }) } : [];

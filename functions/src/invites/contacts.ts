@@ -1,6 +1,5 @@
-import type { Query, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { splitIntoBatches } from '@/domain/batches';
 import { unique } from '@/domain/ids';
 import { getInviteState, type Invite } from '@/domain/invites/invite';
 import type { Contact } from '@/domain/invites/invitee';
@@ -8,11 +7,8 @@ import { isReviewer, type Member } from '@/domain/organization/member';
 import { paths } from '@/domain/paths';
 import type { Step } from '@/domain/step';
 
-import { collection, find, readMany } from '../store';
-import { queryInvites } from './queries';
-
-/** The maximum number of values in a Firestore `in` filter. */
-const MAX_IN_VALUES = 30;
+import { collection, readMany } from '../store';
+import { findByEmails, queryInvites } from './queries';
 
 /** Both maps are keyed by email. */
 interface ContactIndex {
@@ -54,16 +50,4 @@ function createMemberContact(email: string, member: Member): Contact {
   return member.active
     ? { email, name, status: 'member', memberId: member.id, isReviewer: isReviewer(member) }
     : { email, name, status: 'inactive' };
-}
-
-async function findByEmails<Document>(
-  query: Query<Document>,
-  emails: string[],
-  tx: Transaction,
-): Promise<Document[]> {
-  const batches = splitIntoBatches(unique(emails), MAX_IN_VALUES);
-  const results = await Promise.all(
-    batches.map((batch) => find(query.where('email', 'in', batch), tx)),
-  );
-  return results.flat();
 }

@@ -3,12 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { CommandInput, CommandResult } from '@/domain/commands';
 import { DAY_MS } from '@/domain/days';
 import type { Invite } from '@/domain/invites/invite';
-import {
-  listEmails,
-  MAX_INVITE_MAILS_PER_DAY,
-  type Invitee,
-  needsInvite,
-} from '@/domain/invites/invitee';
+import { MAX_INVITE_MAILS_PER_DAY, type Invitee, needsInvite } from '@/domain/invites/invitee';
 import { holds } from '@/domain/organization/member';
 import { paths } from '@/domain/paths';
 import { refuse } from '@/domain/problems';
@@ -22,8 +17,9 @@ import { db, doc, readExisting } from '../store';
 import { issueInvite } from './codes';
 import { findContacts } from './contacts';
 import { buildInviteMail } from './invite-mail';
+import { findByEmails, queryInvites } from './queries';
 
-export const INVITE_MAIL_LIMIT: RateLimit = {
+const INVITE_MAIL_LIMIT: RateLimit = {
   name: 'inviteMails',
   max: MAX_INVITE_MAILS_PER_DAY,
   windowMs: DAY_MS,
@@ -53,8 +49,11 @@ export function importInvites(
   call: Call,
 ): Promise<void> {
   return runAdminCommand(call, async (step, tx) => {
-    const [{ contacts, invites }, quota, organization] = await Promise.all([
-      findContacts(listEmails(invitees), step, tx),
+    const emails = invitees.map(({ email }) => email);
+    const managerEmails = invitees.flatMap(({ managerEmail }) => managerEmail ?? []);
+    const [{ contacts, invites }, managerInvites, quota, organization] = await Promise.all([
+      findContacts(emails, step, tx),
+      findByEmails(queryInvites(step.actor.orgId), managerEmails, tx),
       readMailQuota(step, tx),
       readExisting(doc(paths.organizations(), step.actor.orgId), tx),
     ]);
@@ -73,7 +72,7 @@ export function importInvites(
       const expiredInvite = invites.get(invitee.email);
       if (expiredInvite) tx.delete(doc(paths.invites(), expiredInvite.code));
       const code = issueInvite(
-        { ...resolveJoinedManager(invitee, invites), name: invitee.name || null },
+        { ...resolveJoinedManager(invitee, managerInvites), name: invitee.name || null },
         step,
         tx,
       );
@@ -84,8 +83,8 @@ export function importInvites(
 }
 
 /** Sets `managerId` if the manager has redeemed their invite since the preview. */
-function resolveJoinedManager(invitee: Invitee, invites: Map<string, Invite>): Invitee {
-  const managerId = invitee.managerEmail && invites.get(invitee.managerEmail)?.usedBy;
+function resolveJoinedManager(invitee: Invitee, managerInvites: Invite[]): Invitee {
+  const managerId = managerInvites.find(({ email }) => email === invitee.managerEmail)?.usedBy;
   return managerId ? { ...invitee, managerId, managerEmail: null } : invitee;
 }
 
