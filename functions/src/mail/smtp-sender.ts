@@ -25,7 +25,7 @@ export function createSmtpSender(getSettings: () => SmtpSettings): Required<Mail
       const headers = { 'Auto-Submitted': 'auto-generated' };
       const transport = await createSmtpTransport(settings);
       await transport
-        .sendMail({ from: settings.from, to, subject, text, headers })
+        .sendMail({ from: settings.from, to, subject: escapeEncodedWords(subject), text, headers })
         .catch(rethrowSmtpError);
     },
     async verifyConnection() {
@@ -33,6 +33,11 @@ export function createSmtpSender(getSettings: () => SmtpSettings): Required<Mail
       await transport.verify();
     },
   };
+}
+
+/** Inserts a word joiner into `=?`, which a mail client would decode as an RFC 2047 encoded word. */
+function escapeEncodedWords(text: string): string {
+  return text.replaceAll('=?', '=\u2060?');
 }
 
 async function createSmtpTransport(settings: SmtpSettings): Promise<Transporter> {
