@@ -27,6 +27,7 @@ describe('after an employee deletes their account', () => {
     company = await createCompany();
     const { employee } = company;
     request = await submit(employee);
+    await company.manager.run('addComment', { requestId: request.id, comment: 'Which client?' });
     const draft = await saveDraft(employee);
     const receipt = { merchant: 'Cafe', day: today(), currency: 'USD', items: { Lunch: 1200 } };
     draftFile = await upload(employee, draft.id, {
@@ -56,6 +57,11 @@ describe('after an employee deletes their account', () => {
   test('the files of drafts are deleted', async () => {
     const attachments = paths.attachments(company.orgId, draftFile.requestId);
     expect(await adminDb.collection(attachments).listDocuments()).toEqual([]);
+  });
+
+  test('activity entries are deleted', async () => {
+    const activity = adminDb.collection(paths.activity(company.orgId, company.employee.id));
+    expect((await activity.where('kind', '==', 'commented').get()).size).toBe(0);
   });
 
   test('preferences are deleted', async () => {

@@ -38,7 +38,7 @@ export async function deleteAccount(_input: unknown, call: Call): Promise<void> 
   await ref.set({ ...createAccount(uid), signInsValidFrom: DELETED_ACCOUNT_CUTOFF });
 }
 
-/** Deletes the caller's email and drafts in `orgId`. Keeps `displayName` for submitted records. */
+/** Deletes the caller's email, drafts and activity in `orgId`. Keeps `displayName`. */
 async function deletePersonalData(orgId: string, { caller: { uid }, now }: Call): Promise<void> {
   const memberRef = doc(paths.members(orgId), uid);
   const { displayName } = await readExisting(memberRef);
@@ -48,5 +48,6 @@ async function deletePersonalData(orgId: string, { caller: { uid }, now }: Call)
   for (const draft of await find(ownRequests.where('status', '==', 'draft'))) {
     await discardDraft(draft, now);
   }
+  await deleteDocuments(collection(paths.activity(orgId, uid)));
   await revokeInvitesIfEmpty(orgId);
 }
