@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { usePalette } from '@/contexts/theme';
 import { useLogin } from '@/lib/api/auth';
 import { useOnline } from '@/lib/hooks/use-online';
 
-/** Between a sign-in and the server's word on which organization it belongs to. */
+/** Shown after sign-in until the account, member and organization documents have loaded. */
 export function LoadingScreen(): ReactElement {
   const { t } = useTranslation();
   const { signOut } = useLogin();
@@ -24,9 +25,9 @@ export function LoadingScreen(): ReactElement {
           tone="grey"
           title={t('accounts.loading.offlineTitle')}
           message={t('accounts.loading.offlineMessage')}
-          action={{ label: t('accounts.signOut.action'), onPress: signOut }}
         />
       )}
+      <Button variant="link" label={t('accounts.signOut.action')} onPress={signOut} />
     </Screen>
   );
 }
