@@ -29,6 +29,12 @@ const everyIcon = {
   message: 'Import lucide-react-native/icons/<name>, or Metro bundles every icon.',
 };
 
+const paperThemes = {
+  regex: '^react-native-paper$',
+  importNamePattern: '^MD[23](Light|Dark)Theme$',
+  message: "Paper's Babel plugin cannot map this export, so Metro would bundle all of Paper.",
+};
+
 function forbid(folders, patterns) {
   return {
     files: folders.map((folder) => `${folder}/**`),
@@ -40,11 +46,15 @@ function forbid(folders, patterns) {
 module.exports = defineConfig([
   globalIgnores(['**/build', '**/dist', '**/.expo', 'android', 'ios', 'test-results']),
   expo,
+  { settings: { 'import/resolver': { typescript: true } } },
   {
-    settings: { 'import/resolver': { typescript: true } },
+    ignores: TESTS,
     rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones }] },
   },
-  forbid(['app', 'components', 'contexts', 'constants'], [clientSdk, serverSdk, everyIcon]),
+  forbid(
+    ['app', 'components', 'contexts', 'constants'],
+    [clientSdk, serverSdk, everyIcon, paperThemes],
+  ),
   forbid(['lib'], [serverSdk, everyIcon]),
   forbid(['domain'], [clientSdk, serverSdk, userInterface]),
   forbid(['functions'], [clientSdk, userInterface]),

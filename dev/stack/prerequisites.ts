@@ -12,13 +12,14 @@ const BROWSERS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
-/** The full path of the first of `names` that is installed. */
-export function requireProgram(names: string[], whenMissing: string): string {
-  const folders = process.env.PATH?.split(path.delimiter) ?? [];
-  const places = names.flatMap((name) => folders.map((folder) => path.resolve(folder, name)));
-  const found = places.find((place) => existsSync(place));
-  if (!found) throw new Problem(whenMissing);
-  return found;
+/** Returns the path of the first of `names` that is installed, or throws `errorMessage`. */
+export function requireProgram(names: string[], errorMessage: string): string {
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
+  const programPath = names
+    .flatMap((name) => directories.map((directory) => path.resolve(directory, name)))
+    .find((candidate) => existsSync(candidate));
+  if (!programPath) throw new Problem(errorMessage);
+  return programPath;
 }
 
 export function requireChromium(): string {
