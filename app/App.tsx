@@ -7,29 +7,26 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashBoundary } from '@/components/CrashBoundary';
 import { ServicesContext } from '@/contexts/services';
 import { ThemeProvider } from '@/contexts/theme';
-import { usePreferences } from '@/lib/api/preferences';
 import { createQueryClient } from '@/lib/api/query-client';
 import type { Services } from '@/lib/services';
+import { useThemePreference } from '@/lib/stores/theme';
 
 import { Shell } from './Shell';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [queryClient] = useState(createQueryClient);
+  const { theme } = useThemePreference();
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ChosenTheme>
+          <ThemeProvider mode={theme}>
             <CrashBoundary>
               <Shell />
             </CrashBoundary>
-          </ChosenTheme>
+          </ThemeProvider>
         </SafeAreaProvider>
       </QueryClientProvider>
     </ServicesContext>
   );
-}
-
-function ChosenTheme({ children }: { children: ReactElement }): ReactElement {
-  return <ThemeProvider mode={usePreferences().theme}>{children}</ThemeProvider>;
 }

@@ -9,31 +9,39 @@ import { FocusRing } from '@/components/ui/FocusRing';
 import { Overlays } from '@/components/ui/Overlays';
 import { useServices } from '@/contexts/services';
 import { useNavigationTheme } from '@/contexts/theme';
-import { useDraftSync } from '@/lib/drafts/use-draft-sync';
 import { useSessionSync } from '@/lib/session/use-session-sync';
 import { phaseOf, useSession } from '@/lib/stores/session';
 
+import { deferSignedIn, useLoadSignedInChunk } from './defer-signed-in';
 import { AppLock } from './lock/AppLock';
 import { Navigation } from './navigation';
 
+// Keeps the prefetch from competing with the first screen's render and listeners.
+const PREFETCH_DELAY_MS = 1500;
+
 void SplashScreen.preventAutoHideAsync();
 
-/** What surrounds every screen. */
+const BackgroundSync = deferSignedIn((chunk) => chunk.BackgroundSync);
+
+/** Renders the navigator and the components that outlive every screen. */
 export function Shell(): ReactElement | null {
   const { t } = useTranslation();
   const { settings } = useServices();
   const theme = useNavigationTheme();
   const phase = useSession(phaseOf);
   useSessionSync();
-  useDraftSync();
+  useLoadSignedInChunk();
 
   useEffect(() => {
-    if (phase === 'member') void fetchDeferred();
+    if (phase !== 'member') return;
+    const timer = setTimeout(fetchDeferred, PREFETCH_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [phase]);
 
   if (phase === 'starting') return null;
   return (
     <>
+      <BackgroundSync />
       <ActionSheetProvider>
         <Navigation
           theme={theme}

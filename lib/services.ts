@@ -1,6 +1,5 @@
-import { initializeApp } from 'firebase/app';
+import { type FirebaseApp, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth } from 'firebase/auth';
-import { type Firestore, getFirestore } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
 
 import { createHttpMediaStore } from './media/http-media-store';
@@ -11,8 +10,9 @@ import type { Settings } from './settings';
 /** All that the app reaches the outside world through. An entry point builds it and hands it in. */
 export interface Services {
   settings: Settings;
+  /** Firestore is `getFirestore(app)`. Creating it here would add it to the initial scripts. */
+  app: FirebaseApp;
   auth: Auth;
-  firestore: Firestore;
   functions: Functions;
   mediaStoreFor(orgId: string): MediaStore;
 }
@@ -22,8 +22,8 @@ export function createServices(settings: Settings): Services {
   const auth = initializeAuth(app, { persistence });
   return {
     settings,
+    app,
     auth,
-    firestore: getFirestore(app),
     functions: getFunctions(app),
     mediaStoreFor: (orgId) =>
       createHttpMediaStore({ functionsUrl: settings.functionsUrl, auth, orgId }),

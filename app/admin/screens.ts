@@ -1,26 +1,24 @@
-import { deferred } from '@/components/deferred';
+import { deferSignedIn } from '../defer-signed-in';
 
 export const adminScreens = {
   Members: {
-    screen: deferred(async () => (await import('./members/MembersScreen')).MembersScreen),
+    screen: deferSignedIn((chunk) => chunk.MembersScreen),
     linking: 'admin/members',
   },
   Member: {
-    screen: deferred(async () => (await import('./members/MemberScreen')).MemberScreen),
+    screen: deferSignedIn((chunk) => chunk.MemberScreen),
     linking: 'admin/members/:memberId',
   },
   Workflows: {
-    screen: deferred(async () => (await import('./workflows/WorkflowsScreen')).WorkflowsScreen),
+    screen: deferSignedIn((chunk) => chunk.WorkflowsScreen),
     linking: 'admin/workflows',
   },
   Organization: {
-    screen: deferred(
-      async () => (await import('./organization/OrganizationScreen')).OrganizationScreen,
-    ),
+    screen: deferSignedIn((chunk) => chunk.OrganizationScreen),
     linking: 'admin/organization',
   },
   AdminLog: {
-    screen: deferred(async () => (await import('./log/AdminLogScreen')).AdminLogScreen),
+    screen: deferSignedIn((chunk) => chunk.AdminLogScreen),
     linking: 'admin/log',
   },
 };

@@ -1,7 +1,7 @@
-import { deferred } from '@/components/deferred';
-
 import { inPhase } from '../access';
+import { deferSignedIn } from '../defer-signed-in';
 import { LoadingScreen } from './LoadingScreen';
+import { ResetPasswordScreen } from './reset/ResetPasswordScreen';
 import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
 
@@ -11,36 +11,34 @@ export const authScreens = {
   SignUp: { if: inPhase('signedOut'), screen: SignUpScreen, linking: 'sign-up' },
   ResetPassword: {
     if: inPhase('signedOut'),
-    screen: deferred(async () => (await import('./reset/ResetPasswordScreen')).ResetPasswordScreen),
+    screen: ResetPasswordScreen,
     linking: 'reset-password',
   },
   Loading: { if: inPhase('loading'), screen: LoadingScreen },
   Deactivated: {
     if: inPhase('deactivated'),
-    screen: deferred(async () => (await import('./DeactivatedScreen')).DeactivatedScreen),
+    screen: deferSignedIn((chunk) => chunk.DeactivatedScreen),
     linking: 'deactivated',
   },
   Join: {
     if: inPhase('noOrganization', 'deactivated'),
-    screen: deferred(async () => (await import('./JoinScreen')).JoinScreen),
+    screen: deferSignedIn((chunk) => chunk.JoinScreen),
     linking: 'join',
   },
   CreateOrganization: {
     if: inPhase('noOrganization', 'deactivated'),
-    screen: deferred(
-      async () => (await import('./CreateOrganizationScreen')).CreateOrganizationScreen,
-    ),
+    screen: deferSignedIn((chunk) => chunk.CreateOrganizationScreen),
     linking: 'new-organization',
   },
   Invited: {
     if: inPhase('signedOut', 'loading', 'noOrganization', 'deactivated'),
-    screen: deferred(async () => (await import('./InvitedScreen')).InvitedScreen),
+    screen: deferSignedIn((chunk) => chunk.InvitedScreen),
     linking: 'join/:code',
   },
   // `deleteAccount` ends the membership first, so the screen must exist in every signed-in phase.
   DeleteAccount: {
     if: inPhase('member', 'loading', 'noOrganization', 'deactivated'),
-    screen: deferred(async () => (await import('./DeleteAccountScreen')).DeleteAccountScreen),
+    screen: deferSignedIn((chunk) => chunk.DeleteAccountScreen),
     linking: 'delete-account',
   },
 };

@@ -1,8 +1,8 @@
-import { deferred } from '@/components/deferred';
+import { deferSignedIn } from '../defer-signed-in';
 
 export const editorScreens = {
   Editor: {
-    screen: deferred(async () => (await import('./EditorScreen')).EditorScreen),
+    screen: deferSignedIn((chunk) => chunk.EditorScreen),
     linking: 'requests/:requestId/edit',
   },
 };

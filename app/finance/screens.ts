@@ -1,22 +1,20 @@
-import { deferred } from '@/components/deferred';
 import { holds } from '@/domain/organization/member';
 
 import { asMember } from '../access';
+import { deferSignedIn } from '../defer-signed-in';
 
 export const financeScreens = {
   AllRequests: {
-    screen: deferred(
-      async () => (await import('./all-requests/AllRequestsScreen')).AllRequestsScreen,
-    ),
+    screen: deferSignedIn((chunk) => chunk.AllRequestsScreen),
     linking: 'finance/requests',
   },
   Report: {
-    screen: deferred(async () => (await import('./reports/ReportScreen')).ReportScreen),
+    screen: deferSignedIn((chunk) => chunk.ReportScreen),
     linking: 'finance/reports/:kind',
   },
   PayMany: {
     if: asMember((member) => holds(member, 'finance')),
-    screen: deferred(async () => (await import('./pay-many/PayManyScreen')).PayManyScreen),
+    screen: deferSignedIn((chunk) => chunk.PayManyScreen),
     linking: 'finance/pay',
   },
 };

@@ -1,12 +1,12 @@
-import { deferred } from '@/components/deferred';
+import { deferSignedIn } from '../defer-signed-in';
 
 export const inviteScreens = {
   Invites: {
-    screen: deferred(async () => (await import('./InvitesScreen')).InvitesScreen),
+    screen: deferSignedIn((chunk) => chunk.InvitesScreen),
     linking: 'admin/invites',
   },
   ImportInvites: {
-    screen: deferred(async () => (await import('./import/ImportScreen')).ImportScreen),
+    screen: deferSignedIn((chunk) => chunk.ImportScreen),
     linking: 'admin/invites/import',
   },
 };

@@ -3,12 +3,11 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deferred } from '@/components/deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SplitView } from '@/components/ui/SplitView';
 import { useDetailBack, useSplitSelection } from '@/components/ui/use-split-selection';
 
-const RequestDetail = deferred(async () => (await import('./detail/RequestDetail')).RequestDetail);
+import { RequestDetail } from './detail/RequestDetail';
 
 interface RequestSelection {
   selectedId: string | undefined;

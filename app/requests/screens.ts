@@ -1,8 +1,8 @@
-import { deferred } from '@/components/deferred';
+import { deferSignedIn } from '../defer-signed-in';
 
 export const requestScreens = {
   Request: {
-    screen: deferred(async () => (await import('./RequestScreen')).RequestScreen),
+    screen: deferSignedIn((chunk) => chunk.RequestScreen),
     linking: 'requests/:requestId',
   },
 };

@@ -12,7 +12,8 @@ import { themedStyles } from '@/contexts/theme';
 import { useOrganization } from '@/lib/stores/session';
 
 import { SideBarItem } from './SideBarItem';
-import { type TabName, useTabItems } from './tab-items';
+import type { TabName } from './tab-items';
+import { useTabItems } from './use-tab-items';
 
 interface Props {
   width: number;

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { CONTROL_HEIGHT, radius, space } from '@/constants/layout';
 import { themedStyles, usePalette } from '@/contexts/theme';
 
-import type { TabItem } from './tab-items';
+import type { TabItem } from './use-tab-items';
 
 interface Props {
   item: TabItem;

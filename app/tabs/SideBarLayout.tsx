@@ -6,8 +6,10 @@ import { Pane } from '@/components/ui/Pane';
 import { breakpoints } from '@/constants/layout';
 import { phaseOf, useSession } from '@/lib/stores/session';
 
-import { SideBar } from './SideBar';
+import { deferSignedIn } from '../defer-signed-in';
 import type { TabName } from './tab-items';
+
+const SideBar = deferSignedIn((chunk) => chunk.SideBar);
 
 const COMPACT_WIDTH = 84;
 const EXPANDED_WIDTH = 208;

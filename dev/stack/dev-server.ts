@@ -11,11 +11,14 @@ export function startDevServer(port: number, forPhone: boolean): Program {
   });
 }
 
-/** Has Metro build the web bundle now, so that the first visit does not wait for it. */
+/** Requests the entry bundle and the signed-in chunk, which Metro builds only on demand. */
 export async function warmDevServer(port: number): Promise<void> {
   while (!(await isListening(port))) await setTimeout(200);
-  const origin = `http://localhost:${port}`;
-  const page = await (await fetch(origin)).text();
-  const bundle = /<script src="([^"]+)"/.exec(page)?.[1] ?? '/';
-  await (await fetch(new URL(bundle, origin))).arrayBuffer();
+
+  async function fetchText(urlPath = '/'): Promise<string> {
+    return (await fetch(new URL(urlPath, `http://localhost:${port}`))).text();
+  }
+  const html = await fetchText();
+  const entryBundle = await fetchText(/<script src="([^"]+)"/.exec(html)?.[1]);
+  await fetchText(/"(\/app\/signed-in-chunk\.bundle[^"]*)"/.exec(entryBundle)?.[1]);
 }

@@ -12,13 +12,12 @@ import {
 } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@/contexts/services';
 import type { Instant } from '@/domain/days';
 import type { Path } from '@/domain/paths';
 
 import { useOnline } from '../hooks/use-online';
 import { listenToDocument, listenToQuery } from './listen';
-import { collectionAt, docAt } from './refs';
+import { collectionAt, docAt, useFirestore } from './refs';
 import { useListener } from './use-listener';
 
 export const PAGE_SIZE = 20;
@@ -82,7 +81,7 @@ export function useLiveDocument<Document extends object>(
   id: string | null,
   options?: LiveOptions,
 ): Live<Document | null> {
-  const { firestore } = useServices();
+  const firestore = useFirestore();
   return useListener({ ...options, queryKey: [path, id] }, (listener) =>
     id === null ? undefined : listenToDocument(docAt(firestore, path, id), listener),
   );
@@ -93,7 +92,7 @@ export function useLiveList<Row extends object>(
   spec: ListSpec<Row> | null,
   options?: LiveOptions,
 ): Live<Row[]> {
-  const { firestore } = useServices();
+  const firestore = useFirestore();
   return useListener({ ...options, queryKey: [spec?.path, spec] }, (listener) =>
     spec ? listenToQuery(buildQuery(firestore, spec), listener) : undefined,
   );
@@ -107,7 +106,7 @@ export function useLivePage<Row extends object>(
   spec: ListSpec<Row>,
   options?: LiveOptions,
 ): ResizablePage<Row> {
-  const { firestore } = useServices();
+  const firestore = useFirestore();
   const isOnline = useOnline();
   const specKey = hashKey([spec]);
   const [requested, setRequested] = useState({ specKey, rowLimit: PAGE_SIZE });

@@ -1,7 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { getCountFromServer } from 'firebase/firestore';
 
-import { useServices } from '@/contexts/services';
 import { idSchema } from '@/domain/ids';
 import type { Member, Role } from '@/domain/organization/member';
 import { keyWordOf, matchesSearch } from '@/domain/organization/member-search';
@@ -20,6 +19,7 @@ import {
   useLiveList,
   useLivePage,
 } from './live';
+import { useFirestore } from './refs';
 
 export const MEMBER_FILTERS = ['active', 'noManager', 'inactive'] as const;
 export type MemberFilter = (typeof MEMBER_FILTERS)[number];
@@ -92,7 +92,7 @@ function atLeast(count: number, { data }: Live<Member[]>): boolean | undefined {
 
 /** Counts, on the server and when asked, the requests that wait on a member. */
 export function useApprovalCounter({ orgId, id }: Member): () => Promise<number> {
-  const { firestore } = useServices();
+  const firestore = useFirestore();
   return async () => {
     if (!onlineManager.isOnline()) refuse('offline');
     const waiting = buildQuery(firestore, {

@@ -6,7 +6,6 @@ import {
 } from '@tanstack/react-query';
 import type { Firestore } from 'firebase/firestore';
 
-import { useServices } from '@/contexts/services';
 import { unique } from '@/domain/ids';
 import type { Member } from '@/domain/organization/member';
 import { paths } from '@/domain/paths';
@@ -17,6 +16,7 @@ import { useMember } from '../stores/session';
 import { fetchPages, fetchRows, fetchRowsByField } from './fetch-rows';
 import { createAwaitingPayoutSpec, createOpenAdvancesSpec } from './finance-queries';
 import { buildQuery } from './live';
+import { useFirestore } from './refs';
 
 /** The server's current data for a Pay many selection. */
 export interface PayableSelection {
@@ -40,7 +40,7 @@ function fetchOpenAdvances(
  * to transfer must not change between the bank transfer and "Mark as paid" without a refusal.
  */
 export function useOffsetCandidates(request: SubmittedRequest): UseQueryResult<SubmittedRequest[]> {
-  const { firestore } = useServices();
+  const firestore = useFirestore();
   const { id, orgId, submitterId, type } = request;
   return useQuery({
     queryKey: ['offsetCandidates', id],
@@ -52,7 +52,7 @@ export function useOffsetCandidates(request: SubmittedRequest): UseQueryResult<S
 
 /** Reads every approved request, including those beyond the loaded page. */
 export function useFetchAllAwaitingPayout(): UseMutationResult<SubmittedRequest[], Error, void> {
-  const { firestore } = useServices();
+  const firestore = useFirestore();
   const { orgId } = useMember();
   return useMutation({
     mutationFn: async () => {
@@ -65,7 +65,7 @@ export function useFetchAllAwaitingPayout(): UseMutationResult<SubmittedRequest[
 }
 
 export function useFetchPayableSelection(): UseMutationResult<PayableSelection, Error, string[]> {
-  const { firestore } = useServices();
+  const firestore = useFirestore();
   const member = useMember();
   return useMutation({
     mutationFn: (requestIds) => fetchPayableSelection(firestore, member, requestIds),

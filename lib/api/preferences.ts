@@ -1,6 +1,5 @@
 import { setDoc } from 'firebase/firestore';
 
-import { useServices } from '@/contexts/services';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/accounts/preferences';
 import { paths } from '@/domain/paths';
 
@@ -8,7 +7,7 @@ import { errorText } from '../i18n/problem-text';
 import { useMember, useSession } from '../stores/session';
 import { toast } from '../stores/toast';
 import { type Live, useLiveDocument } from './live';
-import { docAt } from './refs';
+import { docAt, useFirestore } from './refs';
 
 function useStoredPreferences(): Live<Partial<Preferences> | null> {
   const uid = useSession(({ user }) => user?.uid ?? null);
@@ -23,7 +22,7 @@ export function usePreferences(): Preferences & { isLoaded: boolean } {
 
 /** The write is optimistic. If the server rejects it, it is rolled back and a toast is shown. */
 export function useSavePreferences(): (changes: Partial<Preferences>) => void {
-  const ref = docAt(useServices().firestore, paths.preferences(), useMember().id);
+  const ref = docAt(useFirestore(), paths.preferences(), useMember().id);
   const { data, isCurrent } = useStoredPreferences();
   return (changes) => {
     // After an offline start Firestore's cache is empty, so a partial write would hide other fields.

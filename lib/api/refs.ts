@@ -4,10 +4,16 @@ import {
   doc,
   type DocumentReference,
   type Firestore,
+  getFirestore,
 } from 'firebase/firestore';
 
+import { useServices } from '@/contexts/services';
 import { fromStored, toStored } from '@/domain/instants';
 import type { Path } from '@/domain/paths';
+
+export function useFirestore(): Firestore {
+  return getFirestore(useServices().app);
+}
 
 export function collectionAt<Document extends object>(
   firestore: Firestore,

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { type Firestore, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 
-import { useServices } from '@/contexts/services';
 import { paths } from '@/domain/paths';
 import { listRemainingStages, listReviewerNames } from '@/domain/requests/route-preview';
 import type { RoutableRequest } from '@/domain/requests/routing';
@@ -9,7 +8,7 @@ import type { MemberSource } from '@/domain/requests/routing-members';
 
 import { useMember } from '../stores/session';
 import { buildQuery } from './live';
-import { docAt } from './refs';
+import { docAt, useFirestore } from './refs';
 
 export interface StageReviewers {
   stageName: string;
@@ -19,7 +18,7 @@ export interface StageReviewers {
 
 /** Lists the stages that the member's own `request` would pass if it were submitted now. */
 export function useStageReviewers(request: RoutableRequest): StageReviewers[] {
-  const { firestore } = useServices();
+  const firestore = useFirestore();
   const submitter = useMember();
   const stages = listRemainingStages(request);
   const { data: namesByStage } = useQuery({

@@ -1,4 +1,4 @@
-import { type FirestoreError, runTransaction } from 'firebase/firestore';
+import { type FirestoreError, getFirestore, runTransaction } from 'firebase/firestore';
 
 import { unique } from '@/domain/ids';
 import { paths } from '@/domain/paths';
@@ -26,7 +26,7 @@ const ATTEMPTS = { maxAttempts: 2 };
  * Firestore's own offline queue would write over whatever another device had saved.
  */
 export async function exchange(sync: Sync): Promise<Outcome> {
-  const { firestore } = sync.services;
+  const firestore = getFirestore(sync.services.app);
   const ref = docAt(firestore, paths.requests(current(sync).orgId), sync.id);
   try {
     return await runTransaction(
@@ -59,7 +59,7 @@ async function isIdTaken(sync: Sync, error: unknown): Promise<boolean> {
   if (!denied || baseRevision > 0 || movedBecause) return false;
 
   // If a free id is refused as well, it is the person who is shut out.
-  const { firestore } = sync.services;
+  const firestore = getFirestore(sync.services.app);
   const spare = docAt(firestore, paths.requests(orgId), spareId);
   return runTransaction(firestore, async (tx) => !(await tx.get(spare)).exists(), ATTEMPTS);
 }

@@ -1,3 +1,4 @@
+import { getFirestore } from 'firebase/firestore';
 import { t } from 'i18next';
 
 import type { StoredRequest } from '@/domain/requests/request';
@@ -12,7 +13,7 @@ import { current, type Sync } from './sync-context';
 
 /** Moves the local version and its files to a new draft with the id `spareId`. `server` is unchanged. */
 export async function forkDraft(sync: Sync, server: StoredRequest | null): Promise<void> {
-  const copies = await fetchFileCopies(sync.services.firestore, current(sync), sync.id);
+  const copies = await fetchFileCopies(getFirestore(sync.services.app), current(sync), sync.id);
   const local = current(sync);
   if (heldDraft(local.spareId)) return eraseDraft(local);
 

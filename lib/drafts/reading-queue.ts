@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { getFirestore } from 'firebase/firestore';
 
 import { storagePathOf } from '@/domain/files/attachment';
 import { isRefusal } from '@/domain/problems';
@@ -78,9 +79,11 @@ async function readReceipt(
       storagePathOf(draft.orgId, draft.id, fileId),
     );
     if (!reading.merchant) return { reading };
-    const lastCategory = await fetchLastCategory(services.firestore, draft, reading.merchant).catch(
-      () => null,
-    );
+    const lastCategory = await fetchLastCategory(
+      getFirestore(services.app),
+      draft,
+      reading.merchant,
+    ).catch(() => null);
     return { reading, lastCategory };
   } catch (error) {
     return isRefusal(error, 'offline') ? null : UNREADABLE_RECEIPT;

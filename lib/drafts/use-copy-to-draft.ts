@@ -2,11 +2,11 @@ import { useMutation, onlineManager } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { useServices } from '@/contexts/services';
 import { refuse } from '@/domain/problems';
 import { createForm } from '@/domain/requests/draft';
 import type { SubmittedRequest } from '@/domain/requests/request';
 
+import { useFirestore } from '../api/refs';
 import { errorText } from '../i18n/problem-text';
 import { deviceLocale } from '../locale';
 import { newId } from '../new-id';
@@ -23,7 +23,7 @@ interface CopyToDraft {
 
 /** Offer it if `canCopyRequest` is true. The sync worker uploads the draft's copies of the files. */
 export function useCopyToDraft(request: SubmittedRequest): CopyToDraft {
-  const { firestore } = useServices();
+  const firestore = useFirestore();
   const navigation = useNavigation();
   const member = useMember();
   const organization = useOrganization();

@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { getFirestore } from 'firebase/firestore';
 
 import { paths } from '@/domain/paths';
 
@@ -47,15 +48,18 @@ export function startWorker(services: Services, { id, orgId }: LocalDraft): Work
     }, delayMs);
   }
 
-  const stopListening = listenToDocument(docAt(services.firestore, paths.requests(orgId), id), {
-    onError: noteFailure,
-    onData: (server) => {
-      const local = heldDraft(id);
-      const step = local ? decideSync(local, server) : 'keep';
-      if (step === 'push') wake(TYPING_PAUSE_MS);
-      else if (step !== 'keep') void run();
+  const stopListening = listenToDocument(
+    docAt(getFirestore(services.app), paths.requests(orgId), id),
+    {
+      onError: noteFailure,
+      onData: (server) => {
+        const local = heldDraft(id);
+        const step = local ? decideSync(local, server) : 'keep';
+        if (step === 'push') wake(TYPING_PAUSE_MS);
+        else if (step !== 'keep') void run();
+      },
     },
-  });
+  );
 
   function stop(): void {
     life.abort();

@@ -1,3 +1,5 @@
+import { getFirestore } from 'firebase/firestore';
+
 import { paths } from '@/domain/paths';
 import type { LogEvent } from '@/domain/requests/log';
 import type { SubmittedRequest } from '@/domain/requests/request';
@@ -8,9 +10,10 @@ import type { RecordFile } from './record-file';
 
 /** Reads the log of `request`, and downloads the files of its latest submission. */
 export async function fetchRecordData(
-  { firestore, mediaStoreFor }: Services,
+  { app, mediaStoreFor }: Services,
   { orgId, id }: SubmittedRequest,
 ): Promise<{ events: LogEvent[]; files: RecordFile[] }> {
+  const firestore = getFirestore(app);
   const events = await fetchRows(firestore, {
     path: paths.logEvents(orgId, id),
     orderBy: ['sequence', 'asc'],

@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { useServices } from '@/contexts/services';
-
+import { useFirestore } from '../api/refs';
 import { errorText } from '../i18n/problem-text';
 import { today } from '../locale';
 import { useOrganization } from '../stores/session';
 import { toast } from '../stores/toast';
-import type { BuildOptions, CsvSource } from './build-csv';
+import { buildCsv, type BuildOptions, type CsvSource } from './build-csv';
 import { saveCsv } from './save-csv';
 
 export interface CsvExport {
@@ -17,7 +16,7 @@ export interface CsvExport {
 }
 
 export function useCsvExport(): CsvExport {
-  const { firestore } = useServices();
+  const firestore = useFirestore();
   const organization = useOrganization();
   const { mutate, isPending } = useMutation({
     mutationFn: (source: CsvSource) => runExport(source, { firestore, organization }),
@@ -27,8 +26,6 @@ export function useCsvExport(): CsvExport {
 }
 
 async function runExport(source: CsvSource, options: BuildOptions): Promise<void> {
-  // This is the only import of `build-csv`, which keeps papaparse out of the initial bundle.
-  const { buildCsv } = await import('./build-csv');
   const { text, rowCount } = await buildCsv(source, {
     ...options,
     onProgress: (count) => toast(t('finance.exports.progress', { count }), 'navy'),

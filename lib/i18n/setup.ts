@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next counts with.
-import 'intl-pluralrules';
+import './plural-rules';
 
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';

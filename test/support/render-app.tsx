@@ -1,6 +1,6 @@
 import { act, renderAsync } from '@testing-library/react-native';
 import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
 import { Linking } from 'react-native';
 import { App } from '@/app/App';
 import { fetchDeferred } from '@/components/deferred';
@@ -30,6 +30,6 @@ export async function renderApp(person: Person | null, path = '/'): Promise<void
 export async function setOffline(offline: boolean): Promise<void> {
   await act(async () => {
     setConnected(!offline);
-    await (offline ? disableNetwork : enableNetwork)(services.firestore);
+    await (offline ? disableNetwork : enableNetwork)(getFirestore(services.app));
   });
 }
