@@ -16,8 +16,7 @@ let file: FileToUpload;
 
 beforeEach(async () => {
   company = await createCompany();
-  // The photo has no total, so the receipt reader adds no warning.
-  file = { name: 'ticket.jpg', bytes: await receiptPhoto(['Boarding pass']) };
+  file = { name: 'lunch.jpg', bytes: await receiptPhoto() };
 });
 
 describe('duplicates', () => {
