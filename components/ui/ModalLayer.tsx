@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 
 import { useCovered } from './use-covered';
+import { useRestoreFocus } from './use-restore-focus';
 
 interface Props {
   label: string;
@@ -9,9 +10,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** A clear layer over the whole window that holds the focus, and closes on Escape or back. */
+/** A transparent layer over the whole window that traps the focus, and closes on Escape or back. */
 export function ModalLayer({ label, onClose, children }: Props): ReactElement {
   const covered = useCovered('modals');
+  useRestoreFocus();
   return (
     <Modal
       transparent

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -22,11 +22,12 @@ interface Props {
 /** Looks like a field, and opens one of the phone's own pickers. */
 export function PickerButton({ label, text, icon: Icon, invalid, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const shown = text ?? t('common.choose');
+  const valueId = useId();
+  const valueText = text ?? t('common.choose');
   const field = useFieldStyles();
   const palette = usePalette();
 
-  function open(): void {
+  function openPicker(): void {
     Keyboard.dismiss();
     onPress();
   }
@@ -36,12 +37,16 @@ export function PickerButton({ label, text, icon: Icon, invalid, onPress }: Prop
       borderless
       role="button"
       aria-label={label}
-      aria-valuetext={shown}
-      onPress={open}
+      accessibilityValue={{ text: valueText }}
+      // ARIA allows no value on a button, so the web exposes it as the description.
+      aria-describedby={valueId}
+      onPress={openPicker}
       style={[field.box, invalid && field.invalid, styles.button]}
     >
       <>
-        <Text style={[field.value, !text && { color: palette.soft }]}>{shown}</Text>
+        <Text id={valueId} style={[field.value, !text && { color: palette.soft }]}>
+          {valueText}
+        </Text>
         <Icon size={18} color={palette.text} />
       </>
     </TouchableRipple>
