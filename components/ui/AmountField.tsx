@@ -9,7 +9,7 @@ import { deviceLocale } from '@/lib/locale';
 
 import { TextField, type TextFieldProps } from './TextField';
 
-/** Holds the text as typed, and shows beneath it how that was understood. Adds the currency to the label. */
+/** Stores the raw text, shows the parsed amount as its hint, and appends `currency` to `label`. */
 export function AmountField<Values extends FieldValues, Output>({
   currency,
   label,
@@ -17,8 +17,8 @@ export function AmountField<Values extends FieldValues, Output>({
   ...props
 }: TextFieldProps<Values, Output> & { currency: string }): ReactElement {
   const { t } = useTranslation();
-  const typed: string = useWatch({ control: props.control, name: props.name }) ?? '';
-  const amount = parseAmount(typed, currency, deviceLocale);
+  const text: string = useWatch({ control: props.control, name: props.name }) ?? '';
+  const amount = parseAmount(text, currency, deviceLocale);
   return (
     <TextField
       {...props}
@@ -26,7 +26,7 @@ export function AmountField<Values extends FieldValues, Output>({
       hint={amount.ok ? moneyText(amount.amountMinor, currency) : hint}
       inputMode="decimal"
       autoComplete="off"
-      inputStyle={styles.amount}
+      inputStyle={text !== '' && styles.amount}
     />
   );
 }

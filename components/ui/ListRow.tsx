@@ -42,8 +42,12 @@ export function ListRow({
   const content = (
     <Row gap="md" style={styles.row}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <Titles title={title} subtitle={subtitle} />
-      {trailing}
+      <Row wrap gap="md" style={styles.content}>
+        <Row style={styles.titles}>
+          <Titles title={title} subtitle={subtitle} />
+        </Row>
+        {trailing}
+      </Row>
       {onPress && <ChevronRight aria-hidden size={18} color={palette.soft} />}
     </Row>
   );
@@ -72,5 +76,8 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   group: { gap: 0, padding: 0, overflow: 'hidden' },
   row: { minHeight: 56, paddingHorizontal: space.lg, paddingVertical: space.md },
+  content: { flex: 1, rowGap: space.xs },
+  // A wide `trailing` wraps to its own line instead of narrowing the titles below `flexBasis`.
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   button: { outlineOffset: -2 },
 });
