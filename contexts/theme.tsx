@@ -25,7 +25,7 @@ interface Props {
 export function ThemeProvider({ mode, children }: Props): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const palette = palettes[mode === 'system' ? systemScheme : mode];
-  const paperTheme = useTheme(PAPER_OVERRIDES[palette.scheme]);
+  const paperTheme = useTheme<MD3Theme>(PAPER_OVERRIDES[palette.scheme]);
 
   useEffect(() => setPlatformScheme(mode), [mode]);
 
