@@ -26,8 +26,8 @@ function mapCells(transform: (cells: string[]) => string[]): string {
   return [HEADER, OMAR, DANA].map((line) => transform(line.split(',')).join(',')).join('\n');
 }
 
-async function parseSingleRow(line: string): Promise<RosterRow | undefined> {
-  return (await parseRoster(`${HEADER}\n${line}`)).rows[0];
+function parseSingleRow(line: string): RosterRow | undefined {
+  return parseRoster(`${HEADER}\n${line}`).rows[0];
 }
 
 function createCsv(rowCount: number): string {
@@ -55,27 +55,27 @@ test.each([
   ['an empty first column', mapCells((cells) => ['', ...cells])],
   ['a repeated header', [HEADER, OMAR, HEADER, DANA].join('\n')],
   ['no header', [OMAR, DANA].join('\n')],
-])('parses a roster with %s', async (_variant, text) => {
-  expect(await parseRoster(text)).toEqual({ rows: EXPECTED_ROWS, ignoredHeadings: [] });
+])('parses a roster with %s', (_variant, text) => {
+  expect(parseRoster(text)).toEqual({ rows: EXPECTED_ROWS, ignoredHeadings: [] });
 });
 
-test('numbers rows by their position in the source', async () => {
-  const { rows } = await parseRoster(['Staff', HEADER, OMAR, '', DANA].join('\n'));
+test('numbers rows by their position in the source', () => {
+  const { rows } = parseRoster(['Staff', HEADER, OMAR, '', DANA].join('\n'));
   expect(rows.map(({ number }) => number)).toEqual([3, 5]);
 });
 
-test('joins first and last name columns', async () => {
-  const { rows } = await parseRoster('Surname,First name,Work email\nIto,Dana,dana@acme.test');
+test('joins first and last name columns', () => {
+  const { rows } = parseRoster('Surname,First name,Work email\nIto,Dana,dana@acme.test');
   expect(rows).toMatchObject([{ name: 'Dana Ito' }]);
 });
 
-test('reports the headings of unused columns', async () => {
+test('reports the headings of unused columns', () => {
   const text = 'Email,Team,Manager,Manager email\ndana@acme.test,Sales,Omar,omar@acme.test';
-  expect((await parseRoster(text)).ignoredHeadings).toEqual(['Team', 'Manager']);
+  expect(parseRoster(text).ignoredHeadings).toEqual(['Team', 'Manager']);
 });
 
-test('accepts MAX_IMPORT_ROWS rows', async () => {
-  expect((await parseRoster(createCsv(MAX_IMPORT_ROWS))).rows).toHaveLength(MAX_IMPORT_ROWS);
+test('accepts MAX_IMPORT_ROWS rows', () => {
+  expect(parseRoster(createCsv(MAX_IMPORT_ROWS)).rows).toHaveLength(MAX_IMPORT_ROWS);
 });
 
 test.each([
@@ -85,8 +85,8 @@ test.each([
   ['dana@acme.test,,,', { roles: ['employee'] }],
   ['dana@acme.test,,Administrator and Finance,', { roles: ['finance', 'admin'] }],
   ['dana@acme.test,,,#N/A', { managerEmail: null }],
-])('parses the row %s', async (line, expected) => {
-  const row = await parseSingleRow(line);
+])('parses the row %s', (line, expected) => {
+  const row = parseSingleRow(line);
   expect(row).toMatchObject(expected);
   expect(row?.problem).toBeUndefined();
 });
@@ -100,8 +100,8 @@ test.each([
   [`dana@acme.test,${'x'.repeat(61)},,`, 'rowNameTooLong'],
   ['dana@acme.test,,owner,', 'rowRoleUnknown'],
   ['dana@acme.test,,,Omar Diaz', 'rowManagerMalformed'],
-])('marks the row %s as %s', async (line, reason) => {
-  expect((await parseSingleRow(line))?.problem?.reason).toBe(reason);
+])('marks the row %s as %s', (line, reason) => {
+  expect(parseSingleRow(line)?.problem?.reason).toBe(reason);
 });
 
 test.each([
@@ -113,6 +113,6 @@ test.each([
   ['a missing email column', 'Name,Team\nDana,Sales', 'rosterHeaderMissing'],
   ['two email columns', 'Work email,Home email\na@acme.test,a@home.test', 'rosterColumnTwice'],
   ['an unclosed quote', `${HEADER}\na@acme.test,"Ann,,\n${DANA}`, 'rosterQuoteOpen'],
-])('rejects %s', async (_input, text, reason) => {
-  await expect(parseRoster(text)).rejects.toThrow(reason);
+])('rejects %s', (_input, text, reason) => {
+  expect(() => parseRoster(text)).toThrow(reason);
 });

@@ -1,3 +1,5 @@
+import { parse } from 'papaparse';
+
 import { refuse } from '../problems';
 import { oneLine } from '../text';
 import { MAX_IMPORT_ROWS } from './invitee';
@@ -27,11 +29,11 @@ export function checkRosterSize(sizeBytes: number): void {
 }
 
 /** Parses CSV or pasted spreadsheet rows. Throws a `Refusal` if `text` as a whole is invalid. */
-export async function parseRoster(text: string): Promise<Roster> {
+export function parseRoster(text: string): Roster {
   checkRosterSize(text.length);
   if (/[\0\uFFFD]/.test(text)) refuse('rosterNotText');
 
-  const lines = await parseWithDetectedDelimiter(text);
+  const lines = parseWithDetectedDelimiter(text);
   const header = findHeader(lines);
   const columns = header ? mapColumns(header.cells) : DEFAULT_COLUMNS;
   const body = header ? listBodyLines(header, lines) : lines;
@@ -49,8 +51,8 @@ export async function parseRoster(text: string): Promise<Roster> {
 }
 
 /** Selects the delimiter that yields the best header, or else the most emails in column one. */
-async function parseWithDetectedDelimiter(text: string): Promise<Line[]> {
-  const candidates = await Promise.all(DELIMITERS.map((delimiter) => parseLines(text, delimiter)));
+function parseWithDetectedDelimiter(text: string): Line[] {
+  const candidates = DELIMITERS.map((delimiter) => parseLines(text, delimiter));
   if (candidates.some((lines) => lines.length === 0)) refuse('rosterEmpty');
   return (
     findHighestScoring(candidates, (lines) => scoreHeader(findHeader(lines)?.cells ?? [])) ??
@@ -60,9 +62,8 @@ async function parseWithDetectedDelimiter(text: string): Promise<Line[]> {
 }
 
 /** Returns the non-empty lines of `text`. */
-async function parseLines(text: string, delimiter: string): Promise<Line[]> {
-  const { default: Papa } = await import('papaparse');
-  const { data, errors } = Papa.parse<string[]>(text.normalize().replace(/\r\n?/g, '\n'), {
+function parseLines(text: string, delimiter: string): Line[] {
+  const { data, errors } = parse<string[]>(text.normalize().replace(/\r\n?/g, '\n'), {
     delimiter,
     transform: oneLine,
   });

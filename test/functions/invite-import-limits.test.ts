@@ -18,7 +18,7 @@ function createCsv(prefix: string, rowCount: number): string {
 }
 
 async function previewCsv(csv: string): Promise<PlannedRow[]> {
-  const { rows } = await parseRoster(csv);
+  const { rows } = parseRoster(csv);
   const { contacts } = await admin.run('lookUpInvitees', { emails: listEmails(rows) });
   return planImport(rows, contacts);
 }

@@ -37,7 +37,7 @@ export function ImportScreen(): ReactElement {
     async mutationFn(readText: () => Promise<string | null>): Promise<Plan | null> {
       const text = await readText();
       if (text === null) return null;
-      const { rows, ignoredHeadings } = await parseRoster(text);
+      const { rows, ignoredHeadings } = parseRoster(text);
       const { contacts, remainingMailCount } = await lookup.run({ emails: listEmails(rows) });
       return { rows: planImport(rows, contacts), ignoredHeadings, remainingMailCount };
     },
