@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { Button } from '@/components/ui/Button';
@@ -27,7 +27,7 @@ export function AppLock(): ReactElement | null {
       {isLocked ? (
         <Entrance title={t('accounts.lock.title')} message={t('accounts.lock.message')}>
           <Button label={t('accounts.lock.action')} onPress={requestUnlock} />
-          <Button variant="link" label={t('accounts.signOut.action')} onPress={signOut} />
+          <Button variant="link" label={t('accounts.lock.signOut')} onPress={signOut} />
         </Entrance>
       ) : (
         <Screen>{null}</Screen>
@@ -38,7 +38,15 @@ export function AppLock(): ReactElement | null {
 
 function TopLayer({ label, children }: { label: string; children: ReactNode }): ReactElement {
   // iOS cannot present a `Modal` while a sibling one, such as the file viewer, is open.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay>
+        <View aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+          {children}
+        </View>
+      </FullWindowOverlay>
+    );
+  }
   return (
     <ModalLayer label={label} onClose={BackHandler.exitApp}>
       {children}
