@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { freshnessText } from '@/components/requests/wording';
+import { dotted, freshnessText } from '@/components/requests/wording';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LiveList } from '@/components/ui/LiveList';
 import { Screen } from '@/components/ui/Screen';
@@ -11,6 +11,7 @@ import type { ActivityEntry } from '@/domain/activity/activity';
 import { useActivityPage } from '@/lib/api/activity';
 import { useNow } from '@/lib/hooks/use-now';
 import { utcOffsetMinutes } from '@/lib/locale';
+import { useOrganization } from '@/lib/stores/session';
 
 import { RequestSplitView, useRequestSelection } from '../requests/RequestSplitView';
 import { ActivityCard } from './ActivityCard';
@@ -20,6 +21,7 @@ import { useReadMarker } from './use-read-marker';
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const organization = useOrganization();
   const page = useActivityPage();
   const readAt = useReadMarker(page.isCurrent ? (page.data?.[0]?.at ?? 0) : 0);
   const { selectedId, openRequest } = useRequestSelection();
@@ -42,7 +44,7 @@ export function ActivityScreen(): ReactElement {
     <RequestSplitView>
       <Screen
         title={t('activity.title')}
-        subtitle={freshnessText(page, now) ?? undefined}
+        subtitle={dotted(organization.name, freshnessText(page, now))}
         scroll={false}
       >
         <LiveList

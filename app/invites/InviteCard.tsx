@@ -13,12 +13,14 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Titles } from '@/components/ui/Titles';
 import { space } from '@/constants/layout';
+import { dayAt } from '@/domain/days';
 import { formatInviteCode, type Invite, getInviteState } from '@/domain/invites/invite';
 import { useCommand } from '@/lib/api/commands';
 import { useMemberById } from '@/lib/api/members';
-import { timeText } from '@/lib/format';
+import { dayText } from '@/lib/format';
 import { useNow } from '@/lib/hooks/use-now';
 import { errorText } from '@/lib/i18n/problem-text';
+import { utcOffsetMinutes } from '@/lib/locale';
 import { confirm } from '@/lib/stores/confirm';
 import { useMember } from '@/lib/stores/session';
 import { toast } from '@/lib/stores/toast';
@@ -34,6 +36,7 @@ export function InviteCard({ invite }: { invite: Invite }): ReactElement {
   const { data: creator = admin } = useMemberById(invite.createdBy);
   const state = getInviteState(invite, creator, useNow());
   const isOpen = state === 'open';
+  const expiryDay = dayAt(invite.expiresAt, utcOffsetMinutes());
   const code = formatInviteCode(invite.code);
   const [title = code, ...rest] = [invite.name, invite.email, code].filter((part) => part !== null);
 
@@ -60,7 +63,7 @@ export function InviteCard({ invite }: { invite: Invite }): ReactElement {
       <RolePills roles={invite.roles} />
       <Row gap="xs" style={styles.footer}>
         <Text variant="caption" soft tone={isOpen ? undefined : 'orange'} style={styles.state}>
-          {t(`invites.state.${state}`, { time: timeText(invite.expiresAt) })}
+          {t(`invites.state.${state}`, { day: dayText(expiryDay) })}
         </Text>
         {isOpen && <IconButton {...shareAction} label={`${shareAction.label}, ${title}`} />}
         <IconButton

@@ -12,7 +12,7 @@ export const invites = {
     message: 'Type the start of the address that it was mailed to.',
   },
   state: {
-    open: 'Expires {{time}}',
+    open: 'Expires {{day}}',
     used: 'Used',
     expired: 'Expired',
     lapsed: 'Not valid: whoever made it is no longer an admin',
