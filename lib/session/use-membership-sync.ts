@@ -36,9 +36,13 @@ export function useMembershipSync(): void {
     if (!uid || !orgId) return;
     return listenToDocument(docAt(firestore, paths.members(orgId), uid), {
       onError,
-      onData: (member) => useSession.setState({ member }),
+      onData: (member) => {
+        // The rules deny a user their own member document only if their sign-in was revoked.
+        if (!member && auth.currentUser?.uid === uid) void signOut(auth);
+        else useSession.setState({ member });
+      },
     });
-  }, [firestore, uid, orgId, onError]);
+  }, [auth, firestore, uid, orgId, onError]);
 
   useEffect(() => {
     if (!uid || !orgId || hasNoAccess) return;
