@@ -8,10 +8,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import type { Size } from '@/domain/files/photo-size';
 import type { ShownFile } from '@/lib/media/shown-file';
 
+import { PhotoView } from './PhotoView';
 import { Spinner } from './Spinner';
 import type { Viewing } from './viewing';
 
-const PhotoView = lazy(() => import('./PhotoView'));
 const PdfView = lazy(() => import('./PdfView'));
 
 interface Props extends Viewing {

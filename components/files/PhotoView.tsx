@@ -1,17 +1,18 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { lazy, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Size } from '@/domain/files/photo-size';
 
 import { Turned } from './Turned';
 import { turned, type FileViewProps } from './viewing';
-import { Zoomable } from './Zoomable';
 
-/** A long till roll opens this wide and scrolls, where fitting all of it would leave a sliver. */
+const Zoomable = lazy(async () => ({ default: (await import('./Zoomable')).Zoomable }));
+
+/** The minimum width at zoom 1. A very tall photo scrolls instead of shrinking to fit. */
 const READABLE_WIDTH = 320;
 
-export default function PhotoView({
+export function PhotoView({
   uri,
   name,
   frame,

@@ -33,7 +33,8 @@ const STATUSES: Partial<Record<Reason, number>> = {
  * `PUT`, `GET` and `DELETE` on `/{orgId}/{requestId}/{attachmentId}`, with the ID token as bearer.
  * `PUT` takes the raw bytes and `?name=`; `GET` takes `?variant=thumbnail`.
  *
- * The memory covers a run of the largest photos (1.5 GB) while nine more uploads wait their turn.
+ * `memory` covers the measured peak of 1.3 GiB: 64-megapixel photos decoded one at a time, with
+ * `concurrency` request bodies of 10 MiB buffered.
  */
 export const media = onRequest(
   { cors: true, memory: '2GiB', concurrency: 10 },
