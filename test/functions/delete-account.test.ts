@@ -1,4 +1,4 @@
-import '../support/admin';
+import { adminAuth, adminDb } from '../support/admin';
 
 import { randomUUID } from 'node:crypto';
 
@@ -11,7 +11,6 @@ import { paths } from '@/domain/paths';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import { deleteAccount } from '@/functions/src/accounts/delete-account';
 
-import { adminAuth, adminDb } from '../support/admin';
 import { type Company, createCompany, createPerson } from '../support/company';
 
 async function hasDocument(path: string, id: string): Promise<boolean> {
