@@ -1,7 +1,14 @@
+import { today } from '@/dev/client/drafts';
 import { managerStage, membersStage, saveWorkflows } from '@/dev/client/organization';
-import { requestChanges, reread, resubmit, submit, withdraw } from '@/dev/client/requests';
+import { requestChanges, reread, resubmit, seen, submit, withdraw } from '@/dev/client/requests';
 import { expect, test } from '@/test/support/browser';
 import { createCompany } from '@/test/support/company';
+import {
+  payWithOffset,
+  recordReturn,
+  submitAndApprove,
+  submitAndPayAdvance,
+} from '@/test/support/finance';
 
 import { InboxPage } from './pages/inbox';
 import { getRequestPath, RequestPage } from './pages/request';
@@ -122,4 +129,35 @@ test('the link to a request shows nothing to a colleague who may not read it', a
   const page = await open(await company.hire('Lee Mora'), getRequestPath(request));
 
   await expect(page.getByText('This request isn’t available')).toBeVisible();
+});
+
+test('the Inbox shows the requests that arrived while a review covered it', async ({ open }) => {
+  const { employee, manager } = await createCompany();
+  await submit(employee, { type: 'advance', title: 'First' });
+  const inbox = new InboxPage(await open(manager, '/inbox'));
+  const review = await inbox.openRequest('First');
+  await submit(employee, { type: 'advance', title: 'Second' });
+  await submit(employee, { type: 'advance', title: 'Third' });
+
+  await review.approveRequest();
+
+  await expect(inbox.getRow('Dana Ito')).toHaveText([/Second/, /Third/]);
+});
+
+test('the timeline of an advance details each event after the payout', async ({ open }) => {
+  const company = await createCompany();
+  const { employee, finance } = company;
+  const advance = await recordReturn(finance, await submitAndPayAdvance(company, 40_000), 10_000);
+  const details = { paidOn: today(), method: 'cash', reference: '' } as const;
+  await finance.run('correctPayout', { ...seen(advance), details, comment: '' });
+  const claim = await submitAndApprove(company, { amountMinor: 30_000, advanceId: advance.id });
+  await payWithOffset(finance, claim, advance, 30_000);
+
+  const detail = new RequestPage(await open(employee, getRequestPath(advance)));
+
+  await expect(detail.events).toContainText([
+    /^Money returned.*\$100\.00 on /,
+    /^Payout corrected.*Method: Bank transfer → Cash$/,
+    `$300.00 accounted for by ${claim.reference}`,
+  ]);
 });
