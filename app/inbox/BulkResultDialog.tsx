@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { dotted } from '@/components/requests/wording';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { problemText } from '@/lib/i18n/problem-text';
 
@@ -37,16 +38,19 @@ export function BulkResultDialog({
       actions={<Button label={t('common.done')} onPress={onClose} />}
     >
       <Text soft>{t('requests.approveMany.resultMessage', { count: failures.length })}</Text>
-      <RowGroup>
-        {failures.map(({ request: { id, reference, submitterName, title }, problems }) => (
-          <ListRow
-            key={id}
-            title={title}
-            subtitle={[dotted(reference, submitterName), ...problems.map(problemText)].join('\n')}
-            onPress={() => viewRequest(id)}
-          />
-        ))}
-      </RowGroup>
+      {failures.map(({ request: { id, reference, submitterName, title }, problems }) => (
+        <Card key={id} onPress={() => viewRequest(id)}>
+          <View>
+            <Text variant="strong">{title}</Text>
+            <Text variant="caption" soft>
+              {dotted(reference, submitterName)}
+            </Text>
+            <Text variant="caption" tone="orange">
+              {problems.map(problemText).join('\n')}
+            </Text>
+          </View>
+        </Card>
+      ))}
     </Dialog>
   );
 }

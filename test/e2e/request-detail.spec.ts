@@ -158,6 +158,6 @@ test('the timeline of an advance details each event after the payout', async ({ 
   await expect(detail.events).toContainText([
     /^Money returned.*\$100\.00 on /,
     /^Payout corrected.*Method: Bank transfer → Cash$/,
-    `$300.00 accounted for by ${claim.reference}`,
+    `$300.00 claimed in ${claim.reference}`,
   ]);
 });

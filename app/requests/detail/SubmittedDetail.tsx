@@ -95,8 +95,10 @@ export function SubmittedDetail({ request, onBack, onReviewed }: Props): ReactEl
       <ReviewNotices request={request} />
       <PayoutRecord request={request} />
       {canReview && <ResubmissionCard events={events} />}
-      {hasFiles && !canShowAside && fileStrip}
-      <FieldsCard request={request} />
+      <Section title={t('requests.detail.fields')}>
+        {hasFiles && !canShowAside && fileStrip}
+        <FieldsCard request={request} />
+      </Section>
       <Section title={t('requests.timeline.title')}>
         <QueryState query={log} skeletonRows={2}>
           {() => <Timeline request={request} events={events} />}

@@ -61,8 +61,8 @@ export const requests = {
     done_one: 'You approved {{count}} request',
     done_other: 'You approved {{count, number}} requests',
     resultTitle: '{{approvedCount, number}} of {{totalCount, number}} approved',
-    resultMessage_one: 'You didn’t approve this one. Open it to see what happened.',
-    resultMessage_other: 'You didn’t approve these. Open one to see what happened.',
+    resultMessage_one: 'This one didn’t go through. Open it to see what happened.',
+    resultMessage_other: 'These didn’t go through. Open one to see what happened.',
   },
 
   warning: {
@@ -82,6 +82,7 @@ export const requests = {
     title: 'Request',
     notSubmitted: 'Not submitted yet',
     summary: 'Summary',
+    fields: 'Details',
     progress: 'Approval progress',
     stage: 'Stage {{position}} of {{total}} · {{name}}',
     stoppedAt: 'Ended at stage {{position}} of {{total}}',
@@ -135,7 +136,7 @@ export const requests = {
     },
     automatic: 'Automatic',
     onBehalfOf: '{{actorName}} on behalf of {{name}}',
-    offset: '{{amount}} accounted for by {{reference}}',
+    offset: '{{amount}} claimed in {{reference}}',
     returned: '{{amount}} on {{day}}',
     payoutDetail: { paidOn: 'Date', method: 'Method', reference: 'Reference' },
     advanceChanged: 'Changed the advance that it is claimed against',
