@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Freeze } from 'react-freeze';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/layout';
 import type { LivePage } from '@/lib/api/live';
@@ -25,33 +27,38 @@ export function LiveList<T>({ query, keyOf, renderItem, header, empty }: Props<T
   const blockStyle = [useContext(ContentColumnContext), styles.block];
   const rows = query.error ? [] : (query.data ?? []);
   const hasNextPage = query.hasMore && rows.length > 0;
+  // On the web an unfocused screen has `display: none`, where FlashList would measure every row
+  // as 0 × 0 and corrupt its layout. `Freeze` defers rendering and measuring until it is shown.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      tabIndex={0}
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={blockStyle}>{renderItem(item)}</View>}
-      ListHeaderComponent={header ? <View style={blockStyle}>{header}</View> : null}
-      ListEmptyComponent={
-        <View style={blockStyle}>
-          <QueryState query={query}>{() => empty}</QueryState>
-        </View>
-      }
-      ListFooterComponent={
-        hasNextPage ? (
+    <Freeze freeze={isHidden}>
+      <FlashList
+        tabIndex={0}
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <View style={blockStyle}>{renderItem(item)}</View>}
+        ListHeaderComponent={header ? <View style={blockStyle}>{header}</View> : null}
+        ListEmptyComponent={
           <View style={blockStyle}>
-            <Skeleton rows={1} />
+            <QueryState query={query}>{() => empty}</QueryState>
           </View>
-        ) : null
-      }
-      onEndReached={hasNextPage ? query.loadMore : undefined}
-      onEndReachedThreshold={0.5}
-      // A row that arrives at the top must come into view, not be scrolled past.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={{ paddingTop: space.lg, paddingBottom: clearance }}
-    />
+        }
+        ListFooterComponent={
+          hasNextPage ? (
+            <View style={blockStyle}>
+              <Skeleton rows={1} />
+            </View>
+          ) : null
+        }
+        onEndReached={hasNextPage ? query.loadMore : undefined}
+        onEndReachedThreshold={0.5}
+        // A row that arrives at the top must come into view, not be scrolled past.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        contentContainerStyle={{ paddingTop: space.lg, paddingBottom: clearance }}
+      />
+    </Freeze>
   );
 }
 

@@ -3,15 +3,15 @@ import { createContext, useContext, type ReactElement, type ReactNode, type Ref 
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { breakpoints, column, space, wideColumn } from '@/constants/layout';
+import { column, space, wideColumn } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 
 import { ButtonRow } from './Button';
 import { ContentColumnContext } from './content-column';
 import { FAB_HEIGHT } from './Fab';
 import { OfflineStrip } from './OfflineStrip';
-import { usePaneWidth } from './Pane';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
+import { useHasWideLayout } from './use-has-wide-layout';
 
 /** The room that scrolling content leaves at its end, for the home bar and the floating button. */
 export const BottomClearance = createContext(0);
@@ -31,7 +31,7 @@ interface Props extends Partial<HeaderProps> {
 }
 
 export function useCanShowAside(): boolean {
-  return usePaneWidth() >= breakpoints.aside;
+  return useHasWideLayout('aside');
 }
 
 /** The frame of every screen. Without a `title` it has no header, and centres its content. */

@@ -1,11 +1,12 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { Freeze } from 'react-freeze';
 import { View } from 'react-native';
 
-import { breakpoints } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 
 import { Pane, usePaneWidth } from './Pane';
 import { useDetailFocus } from './use-detail-focus';
+import { useHasWideLayout } from './use-has-wide-layout';
 
 const MAX_LIST_WIDTH = 380;
 
@@ -22,8 +23,8 @@ interface Props {
 
 /** Returns whether the enclosing `SplitView`, or one rendered by the caller, shows both panes. */
 export function useIsSplit(): boolean {
-  const width = usePaneWidth();
-  return useContext(IsSplitContext) ?? width >= breakpoints.splitView;
+  const canSplit = useHasWideLayout('splitView');
+  return useContext(IsSplitContext) ?? canSplit;
 }
 
 /**
@@ -41,6 +42,7 @@ export function SplitView({
   const isSplit = useIsSplit();
   const { listRef, detailRef } = useDetailFocus(selectedId);
   const hasSelection = selectedId !== undefined;
+  const isListHidden = !isSplit && hasSelection;
   const listWidth = Math.min(MAX_LIST_WIDTH, Math.floor(width / 2));
 
   return (
@@ -51,9 +53,9 @@ export function SplitView({
           tabIndex={-1}
           width={isSplit ? listWidth : width}
           innerEdge={isSplit ? 'right' : undefined}
-          style={[isSplit && styles.list, !isSplit && hasSelection && styles.hidden]}
+          style={[isSplit && styles.list, isListHidden && styles.hidden]}
         >
-          {children}
+          <Freeze freeze={isListHidden}>{children}</Freeze>
         </Pane>
         <Pane
           ref={detailRef}
