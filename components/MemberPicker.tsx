@@ -1,13 +1,15 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { SearchField } from '@/components/ui/SearchField';
+import { space } from '@/constants/layout';
 import type { Member } from '@/domain/organization/member';
 import { useMemberPage } from '@/lib/api/members';
 
@@ -48,7 +50,7 @@ export function MemberPicker({
     );
     if (offered.length === 0) return <Notice message={t('admin.picker.nobody')} />;
     return (
-      <RowGroup>
+      <View style={styles.rows}>
         {offered.map(({ id, displayName, email }) => (
           <ListRow
             key={id}
@@ -58,7 +60,7 @@ export function MemberPicker({
             onPress={() => onChoose(id)}
           />
         ))}
-      </RowGroup>
+      </View>
     );
   }
 
@@ -82,3 +84,7 @@ export function MemberPicker({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -space.lg },
+});

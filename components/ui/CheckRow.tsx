@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { radius } from '@/constants/layout';
+
 import { CheckMark } from './CheckMark';
 import { ListRow, type RowContent } from './ListRow';
 import { Toggle } from './Toggle';
@@ -26,5 +28,5 @@ export function CheckRow({ checked, onChange, disabled, ...content }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  toggle: { outlineOffset: -2 },
+  toggle: { borderRadius: radius.card, outlineOffset: -2 },
 });

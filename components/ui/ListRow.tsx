@@ -4,7 +4,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider, TouchableRipple } from 'react-native-paper';
 
-import { space } from '@/constants/layout';
+import { radius, space } from '@/constants/layout';
 import type { Tone } from '@/constants/palette';
 import { usePalette } from '@/contexts/theme';
 
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   content: { flex: 1, rowGap: space.xs },
   // A wide `trailing` wraps to its own line instead of narrowing the titles below `flexBasis`.
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  button: { outlineOffset: -2 },
+  button: { borderRadius: radius.card, outlineOffset: -2 },
 });

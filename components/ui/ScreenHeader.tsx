@@ -46,7 +46,7 @@ export function ScreenHeader({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" soft numberOfLines={2}>
+            <Text variant="caption" soft numberOfLines={3}>
               {subtitle}
             </Text>
           ) : null}

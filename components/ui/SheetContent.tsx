@@ -43,7 +43,8 @@ export function SheetContent({ title, subtitle, onClose, children }: Props): Rea
     <ModalLayer label={title} onClose={onClose}>
       <GestureHandlerRootView>
         <Scrim onPress={onClose} />
-        <View style={styles.lane}>
+        {/* Takes the initial focus on the web: focusing a control mid-slide scrolls the sheet. */}
+        <View tabIndex={-1} style={styles.lane}>
           <BottomSheet
             ref={sheet}
             enablePanDownToClose

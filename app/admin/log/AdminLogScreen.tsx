@@ -11,6 +11,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,7 +19,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { LiveList } from '@/components/ui/LiveList';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { Titles } from '@/components/ui/Titles';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/layout';
 import type { Tone } from '@/constants/palette';
 import type { AdminChange, AdminLogEntry } from '@/domain/organization/admin-log';
 import { useAdminLog } from '@/lib/api/admin-log';
@@ -70,15 +72,25 @@ export function AdminLogScreen(): ReactElement {
 function EntryCard({ entry: { changes, actorName, at } }: { entry: AdminLogEntry }): ReactElement {
   const { currency } = useOrganization();
   const [firstChange] = changes;
+  const lines = changes.flatMap((change) => formatChange(change, currency));
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" style={styles.row}>
         {firstChange && <IconTile {...TILES[firstChange.kind]} />}
-        <Titles
-          title={changes.flatMap((change) => formatChange(change, currency)).join('\n')}
-          subtitle={`${actorName} · ${timeText(at)}`}
-        />
+        <View style={styles.lines}>
+          {lines.map((line, index) => (
+            <Text key={index} variant={index === 0 ? 'strong' : 'body'}>
+              {line}
+            </Text>
+          ))}
+          <Text variant="caption" soft>{`${actorName} · ${timeText(at)}`}</Text>
+        </View>
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  lines: { flex: 1, gap: space.xs },
+});

@@ -7,7 +7,7 @@ export const common = {
   retry: 'Try again',
   loading: 'Loading',
   choose: 'Choose…',
-  chooseRequest: 'Choose a request to see it here',
+  chooseRequest: 'Requests open here',
   tabWithBadge: '{{label}}, {{badge}}',
   clearSearch: 'Clear',
   showPassword: 'Show characters',
