@@ -16,7 +16,7 @@ import { useOrganization } from '@/lib/stores/session';
 
 import { AdvanceField } from './AdvanceField';
 import { ExtraOffer } from './ExtraOffer';
-import { OptionalAmounts } from './OptionalAmounts';
+import { ForeignAmountFields, TaxField } from './OptionalAmounts';
 import { SumOffer } from './SumOffer';
 import type { DraftForm } from './use-draft-form';
 
@@ -56,6 +56,7 @@ export function Details({ start, form, today, sentBack }: Props): ReactElement {
         />
         {isReimbursement && <SumOffer start={start} />}
         {sentBack && <ExtraOffer start={start} form={form} request={sentBack} />}
+        {isReimbursement && <ForeignAmountFields start={start} form={form} />}
         <TextField
           control={control}
           name="title"
@@ -86,7 +87,7 @@ export function Details({ start, form, today, sentBack }: Props): ReactElement {
           label={t('editor.description')}
           placeholder={t('editor.optional')}
         />
-        {isReimbursement && <OptionalAmounts start={start} form={form} />}
+        {isReimbursement && <TaxField start={start} form={form} />}
       </Card>
     </Section>
   );

@@ -54,6 +54,7 @@ export function Editor({ start, request }: Props): ReactElement {
   const schema = createRequestFormSchema({ organization, today, previous: sentBack }, deviceLocale);
   const form = useDraftForm(start, schema);
   const files = useDraftFiles(start.id, start.form.attachmentIds);
+  const viewableFiles = files.filter((file) => 'storagePath' in file || file.uri !== '');
   const attach = useAttach(start);
   useCameraLaunch(attach);
   const { submit, busy } = useSubmit({ start, form, schema, sentBack });
@@ -82,7 +83,7 @@ export function Editor({ start, request }: Props): ReactElement {
       subtitle={request ? t(`editor.saved.${saved}`) : t('editor.savesAsYouType')}
       onBack={goBack}
       scrollRef={scroll}
-      aside={files.length > 0 && <FilePane files={files} />}
+      aside={viewableFiles.length > 0 && <FilePane files={viewableFiles} />}
       actions={
         request?.status === 'draft' && (
           <IconButton

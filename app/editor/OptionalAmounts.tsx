@@ -1,12 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CurrencyField } from '@/components/CurrencyField';
 import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Row } from '@/components/ui/Row';
+import { space } from '@/constants/layout';
 import type { Start } from '@/lib/drafts/edits';
 
 import type { DraftForm } from './use-draft-form';
@@ -16,65 +18,70 @@ interface Props {
   form: DraftForm;
 }
 
-/** The foreign currency and tax fields. Each is collapsed until it is requested or has a value. */
-export function OptionalAmounts({ start, form: { control } }: Props): ReactElement {
+export function ForeignAmountFields({ start, form: { control } }: Props): ReactElement {
   const { t } = useTranslation();
-  const { originalCurrency, tax } = start.form;
-  const [isForeignExpanded, expandForeign] = useExpanded(originalCurrency !== '');
-  const [isTaxExpanded, expandTax] = useExpanded(tax !== '');
-
+  const { originalCurrency } = start.form;
   return (
-    <>
-      {isForeignExpanded && (
-        <FieldRow>
-          <CurrencyField
-            control={control}
-            name="originalCurrency"
-            label={t('editor.foreign.currency')}
-            suggested=""
-          />
-          {originalCurrency !== '' && (
-            <AmountField
-              control={control}
-              name="originalAmount"
-              label={t('editor.foreign.amount')}
-              placeholder={t('editor.optional')}
-              currency={originalCurrency}
-            />
-          )}
-        </FieldRow>
-      )}
-      {isTaxExpanded && (
-        <AmountField
+    <Collapsible label={t('editor.foreign.add')} hasValue={originalCurrency !== ''}>
+      <FieldRow>
+        <CurrencyField
           control={control}
-          name="tax"
-          label={t('editor.tax.label')}
-          placeholder={t('editor.optional')}
-          currency={start.currency}
+          name="originalCurrency"
+          label={t('editor.foreign.currency')}
+          suggested=""
         />
-      )}
-      {!(isForeignExpanded && isTaxExpanded) && (
-        <Row wrap>
-          {!isForeignExpanded && (
-            <Button
-              variant="link"
-              icon={Plus}
-              label={t('editor.foreign.add')}
-              onPress={expandForeign}
-            />
-          )}
-          {!isTaxExpanded && (
-            <Button variant="link" icon={Plus} label={t('editor.tax.add')} onPress={expandTax} />
-          )}
-        </Row>
-      )}
-    </>
+        {originalCurrency !== '' && (
+          <AmountField
+            control={control}
+            name="originalAmount"
+            label={t('editor.foreign.amount')}
+            currency={originalCurrency}
+          />
+        )}
+      </FieldRow>
+    </Collapsible>
   );
 }
 
-/** Stays true after `hasValue` turns false, so that a field does not unmount while it is cleared. */
-function useExpanded(hasValue: boolean): [isExpanded: boolean, expand: () => void] {
+export function TaxField({ start, form: { control } }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Collapsible label={t('editor.tax.add')} hasValue={start.form.tax !== ''}>
+      <AmountField
+        control={control}
+        name="tax"
+        label={t('editor.tax.label')}
+        currency={start.currency}
+      />
+    </Collapsible>
+  );
+}
+
+interface CollapsibleProps {
+  label: string;
+  hasValue: boolean;
+  children: ReactNode;
+}
+
+/** Expands on a press or when `hasValue` turns true, and stays expanded if the value is cleared. */
+function Collapsible({ label, hasValue, children }: CollapsibleProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(hasValue);
   if (hasValue && !isExpanded) setIsExpanded(true);
-  return [isExpanded, () => setIsExpanded(true)];
+  if (isExpanded) return children;
+  return (
+    <Row>
+      <Button
+        variant="link"
+        icon={Plus}
+        label={label}
+        onPress={() => setIsExpanded(true)}
+        style={styles.link}
+      />
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the button's padding, so that its icon aligns with the field labels.
+  link: { margin: -space.sm },
+});

@@ -45,6 +45,7 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const { selectedId, openRequest } = useRequestSelection();
   const status = STATUSES.find((known) => known === route.params?.status);
   const requests = useWithLocalDrafts(useMyRequests(status), status);
+  const hasNoRequests = !status && requests.data?.length === 0;
 
   const filters: Option<Filter>[] = [
     { value: 'all', label: t('requests.home.all') },
@@ -96,15 +97,17 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
           )}
           header={
             <>
-              <OwedHero />
+              {!hasNoRequests && <OwedHero />}
               <NextSteps />
               <MyAdvances />
-              <ChoicePills
-                label={t('requests.home.filter')}
-                options={filters}
-                value={status ?? 'all'}
-                onChange={filterBy}
-              />
+              {!hasNoRequests && (
+                <ChoicePills
+                  label={t('requests.home.filter')}
+                  options={filters}
+                  value={status ?? 'all'}
+                  onChange={filterBy}
+                />
+              )}
             </>
           }
           empty={

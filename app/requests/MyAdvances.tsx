@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +8,12 @@ import { getOpenBalanceMinor } from '@/domain/requests/advance';
 import { useMyOpenAdvances } from '@/lib/api/my-advances';
 import { dayText, moneyText } from '@/lib/format';
 
+import { useRequestSelection } from './RequestSplitView';
+
 /** Lists the member's open advances with their balances. Renders nothing if there are none. */
 export function MyAdvances(): ReactElement | null {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const { openRequest } = useRequestSelection();
   const advances = useMyOpenAdvances().data ?? [];
   if (advances.length === 0) return null;
 
@@ -33,7 +34,7 @@ export function MyAdvances(): ReactElement | null {
                 {moneyText(getOpenBalanceMinor(advance), advance.currency)}
               </Text>
             }
-            onPress={() => navigate('Request', { requestId: advance.id })}
+            onPress={() => openRequest(advance.id)}
           />
         ))}
       </RowGroup>

@@ -54,7 +54,7 @@ export const editor = {
     done_other: 'Read from the receipt: {{fields}}. Check them.',
     fields: {
       amount: 'amount',
-      originalAmount: 'foreign amount',
+      originalAmount: 'original amount',
       title: 'title',
       expenseDate: 'date',
       tax: 'tax',
@@ -64,7 +64,7 @@ export const editor = {
   sum: { message: 'These {{number}} receipts add up to {{sum}}.', action: 'Use the sum' },
   split: {
     question: 'Are these {{number}} separate expenses?',
-    action: 'Make a draft for each',
+    action: 'One draft each',
     inProgress: 'Making a draft for each receipt…',
     done: '{{number}} drafts made, one for each receipt',
   },
