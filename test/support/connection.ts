@@ -44,6 +44,11 @@ export async function interceptNextRequest(
 ): Promise<{ waitForRoute(): Promise<Route> }> {
   let resolveRoute: (route: Route) => void;
   const intercepted = new Promise<Route>((resolve) => (resolveRoute = resolve));
-  await page.route(endpoint, (route) => resolveRoute(route), { times: 1 });
+  let requestCount = 0;
+  // Not `times: 1`: when a page's last handler expires, Playwright releases every pending route.
+  await page.route(endpoint, (route) => {
+    requestCount += 1;
+    return requestCount === 1 ? resolveRoute(route) : route.fallback();
+  });
   return { waitForRoute: () => intercepted };
 }
