@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { type Firestore, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 
+import type { Member } from '@/domain/organization/member';
 import { paths } from '@/domain/paths';
 import { listRemainingStages, listReviewerNames } from '@/domain/requests/route-preview';
 import type { RoutableRequest } from '@/domain/requests/routing';
@@ -24,21 +25,28 @@ export function useStageReviewers(request: RoutableRequest): StageReviewers[] {
   const { data: namesByStage } = useQuery({
     // Keyed by `stages`, not by the amount, so that typing causes no reads.
     queryKey: ['reviewers', submitter, stages],
-    queryFn: () => {
-      const source = createMemberSource(firestore, submitter.orgId);
-      const context = { submitter, now: Date.now() };
-      return Promise.all(
-        stages.map(({ index }) =>
-          listReviewerNames({ ...request, stageIndex: index }, source, context),
-        ),
-      );
-    },
+    queryFn: () => fetchNamesByStage(firestore, request, submitter),
+    // The client's default matches array items by `id`, which these arrays lack.
     structuralSharing: false,
   });
   return stages.map(({ name }, index) => ({
     stageName: name,
     reviewerNames: namesByStage?.[index],
   }));
+}
+
+function fetchNamesByStage(
+  firestore: Firestore,
+  request: RoutableRequest,
+  submitter: Member,
+): Promise<string[][]> {
+  const source = createMemberSource(firestore, submitter.orgId);
+  const context = { submitter, now: Date.now() };
+  return Promise.all(
+    listRemainingStages(request).map(({ index }) =>
+      listReviewerNames({ ...request, stageIndex: index }, source, context),
+    ),
+  );
 }
 
 function createMemberSource(firestore: Firestore, orgId: string): MemberSource {
