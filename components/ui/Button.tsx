@@ -53,7 +53,11 @@ export function Button({
   accessibilityLabel,
   style,
 }: Props): ReactElement {
-  const { color, ...surface } = coloursOf(usePalette())[variant];
+  const palette = usePalette();
+  const { color: variantColor, ...surface } = getVariantColors(palette)[variant];
+  // A disabled link stays legible, because its label can carry information such as a countdown.
+  const isDisabledLink = disabled && variant === 'link';
+  const color = isDisabledLink ? palette.soft : variantColor;
   const inRow = useContext(InButtonRow);
   return (
     <TouchableRipple
@@ -69,7 +73,7 @@ export function Button({
         surface,
         variant === 'link' && styles.link,
         inRow && styles.sharing,
-        disabled && styles.disabled,
+        disabled && !isDisabledLink && styles.disabled,
         style,
       ]}
     >
@@ -95,7 +99,13 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 
 type Colours = Record<'color' | 'backgroundColor' | 'borderColor', string>;
 
-function coloursOf({ accent, onAccent, text, outline, tones }: Palette): Record<Variant, Colours> {
+function getVariantColors({
+  accent,
+  onAccent,
+  text,
+  outline,
+  tones,
+}: Palette): Record<Variant, Colours> {
   const backgroundColor = 'transparent';
   return {
     main: { color: onAccent, backgroundColor: accent, borderColor: accent },
