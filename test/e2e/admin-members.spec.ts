@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { Person } from '@/dev/client/person';
 import { submit } from '@/dev/client/requests';
 import { toStored } from '@/domain/instants';
@@ -21,6 +23,15 @@ async function insertMembers(admin: Person, memberCount: number): Promise<void> 
     batch.set(adminDb.collection(members).doc(id), toStored(member));
   }
   await batch.commit();
+}
+
+/** Scrolls a list of 70 inserted members, and fails unless the last one appears. */
+async function scrollToLastWorker(page: Page): Promise<void> {
+  await page.getByText('Worker 100').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await page.getByText('Worker 169').isVisible()).toBe(true);
+  }).toPass({ intervals: [200] });
 }
 
 test('admin: deactivating an approver reroutes their pending requests to the admins', async ({
@@ -120,11 +131,22 @@ test('admin: scrolling the member list loads further pages', async ({ open }) =>
   await insertMembers(admin, 70);
   const page = await open(admin, '/admin/members');
 
-  await page.getByText('Worker 100').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    expect(await page.getByText('Worker 169').isVisible()).toBe(true);
-  }).toPass({ intervals: [200] });
+  await scrollToLastWorker(page);
+
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+});
+
+test('admin: the member list keeps its scroll position behind a member', async ({ open }) => {
+  const admin = await createAdmin();
+  await insertMembers(admin, 70);
+  const page = await open(admin, '/admin/members');
+  await scrollToLastWorker(page);
+
+  await clickButton(page, 'Worker 169');
+  await expect(page.getByRole('button', { name: 'Deactivate' })).toBeVisible();
+  await clickButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: 'Worker 169' })).toBeInViewport();
 });
 
 test('admin: a new organization shows the next steps beside the empty message', async ({
