@@ -17,6 +17,12 @@ test('equality filters without a sort order need no composite index', () => {
   expect(isCovered(createIndex(HAS_APPROVER, STATUS), [])).toBe(true);
 });
 
+test('an unlisted field before an equality field is not a sort field', () => {
+  expect(isCovered(createIndex({ fieldPath: 'merchant', order: 'ASCENDING' }, STATUS), [])).toBe(
+    true,
+  );
+});
+
 test('an equality filter with an ascending sort order needs a composite index', () => {
   expect(isCovered(createIndex(STATUS, OLDEST_FIRST), [])).toBe(false);
 });

@@ -32,8 +32,8 @@ function splitFields({ collectionGroup, fields }: CompositeIndex) {
   const isFilter = ({ fieldPath, order, arrayConfig }: IndexField) =>
     arrayConfig === 'CONTAINS' ||
     (order === 'ASCENDING' && EQUALITY_FIELDS[collectionGroup]?.includes(fieldPath));
-  const sortIndex = fields.findIndex((field) => !isFilter(field));
-  const filterCount = sortIndex === -1 ? fields.length : sortIndex;
+  // Sort fields come last, so every field before a known filter is also a filter.
+  const filterCount = fields.findLastIndex(isFilter) + 1;
   return {
     filters: fields.slice(0, filterCount).map(formatField),
     sortOrder: fields.slice(filterCount).map(formatField).join(', '),

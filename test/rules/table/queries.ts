@@ -18,11 +18,12 @@ import {
 } from '@/lib/api/members';
 import { useMyOpenAdvances } from '@/lib/api/my-advances';
 import { useMyRequests } from '@/lib/api/request-lists';
-import { useTotals } from '@/lib/api/totals';
+import { usePeriodSummary, useTotals } from '@/lib/api/totals';
 import { fetchLastCategory } from '@/lib/drafts/last-category';
 import { ownAttachments } from '@/lib/drafts/own-attachments';
 
 import { FINANCE_AND_ADMIN, MEMBERS, REQUEST_READERS } from '../support/actors';
+import { FINANCE_QUERY_ROWS, LONGEST_PERIOD } from './finance-queries';
 import type { QueryRow } from './row';
 
 const OWNER = ['owner'] as const;
@@ -39,6 +40,7 @@ function countRequests(
 
 /** Rows by module under lib/, then by description. */
 export const QUERY_ROWS: Record<string, Record<string, QueryRow>> = {
+  ...FINANCE_QUERY_ROWS,
   'api/activity.ts': {
     entries: { allowed: OWNER, useQuery: useActivityPage },
     'unread entries': { allowed: OWNER, useQuery: useUnreadBadge },
@@ -88,6 +90,7 @@ export const QUERY_ROWS: Record<string, Record<string, QueryRow>> = {
   },
   'api/totals.ts': {
     organization: { allowed: FINANCE_AND_ADMIN, useQuery: () => useTotals(ORGANIZATION_BUCKET) },
+    months: { allowed: FINANCE_AND_ADMIN, useQuery: () => usePeriodSummary(LONGEST_PERIOD) },
     member: {
       allowed: OWNER_FINANCE_AND_ADMIN,
       useQuery: ({ owner }) => useTotals(memberBucket(owner.id)),
