@@ -48,11 +48,6 @@ service cloud.firestore {
       allow read: if holds(resource.data.orgId, ['admin']);
     }
 
-    // The log export queries the collection group, filtered by `orgId`.
-    match /{requestPath=**}/logEvents/{eventId} {
-      allow list: if holds(resource.data.orgId, ['finance', 'admin']);
-    }
-
     match /organizations/{orgId} {
       function oversees() {
         return holds(orgId, ['finance', 'admin']);

@@ -5,6 +5,7 @@ import { utcOffsetSchema } from './days';
 import { idSchema } from './ids';
 import { inviteCommands, type InviteResults } from './invites/commands';
 import { organizationCommands } from './organization/commands';
+import { reportCommands, type ReportResults } from './reports/commands';
 import { requestCommands, type RequestResults } from './requests/commands';
 
 /** Everything that a signed-in person can ask of the server. The app and the server are typed by it. */
@@ -12,10 +13,11 @@ export const commands = {
   ...accountCommands,
   ...inviteCommands,
   ...organizationCommands,
+  ...reportCommands,
   ...requestCommands,
 };
 
-type Results = AccountResults & InviteResults & RequestResults;
+type Results = AccountResults & InviteResults & ReportResults & RequestResults;
 
 export type CommandName = keyof typeof commands;
 export type CommandInput<Name extends CommandName> = z.output<(typeof commands)[Name]>;

@@ -16,9 +16,8 @@ const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)\s*[=+\-@＝＋－＠]/;
 /** LibreOffice splits on these as well as on commas, unless the cell is quoted. */
 const OTHER_DELIMITER_PATTERN = /[;\t]/;
 
-function formatLines(lines: unknown[][]): string {
-  if (lines.length === 0) return '';
-  const text = unparse(lines, {
+function formatLine(cells: unknown[]): string {
+  const text = unparse([cells], {
     newline: LINE_ENDING,
     escapeFormulae: FORMULA_PATTERN,
     quotes: (value: unknown) => OTHER_DELIMITER_PATTERN.test(String(value)),
@@ -26,11 +25,11 @@ function formatLines(lines: unknown[][]): string {
   return text + LINE_ENDING;
 }
 
-/** Returns the start of a CSV file. Append any number of `formatCsvRows` results to it. */
+/** Returns the start of a CSV file. Append any number of `formatCsvRow` results to it. */
 export function formatCsvHeader<Row>(columns: CsvColumn<Row>[]): string {
-  return BYTE_ORDER_MARK + formatLines([columns.map((column) => column.header)]);
+  return BYTE_ORDER_MARK + formatLine(columns.map((column) => column.header));
 }
 
-export function formatCsvRows<Row>(columns: CsvColumn<Row>[], rows: Row[]): string {
-  return formatLines(rows.map((row) => columns.map((column) => column.getValue(row))));
+export function formatCsvRow<Row>(columns: CsvColumn<Row>[], row: Row): string {
+  return formatLine(columns.map((column) => column.getValue(row)));
 }

@@ -11,8 +11,11 @@ export interface Period {
   to: Month;
 }
 
-const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/);
-const periodSchema = z.object({ from: monthSchema, to: monthSchema });
+const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, { abort: true });
+
+export const periodSchema = z
+  .object({ from: monthSchema, to: monthSchema })
+  .refine(({ from, to }) => from <= to && to < addMonths(from, MAX_PERIOD_MONTHS));
 
 export function addMonths(month: Month, monthCount: number): Month {
   const date = new Date(getFirstDay(month));
@@ -40,10 +43,7 @@ export function listMonths({ from, to }: Period): Month[] {
 
 /** Returns the default period unless `params` spans 1 to `MAX_PERIOD_MONTHS` months. */
 export function parsePeriod(params: unknown, currentMonth: Month): Period {
-  const period = periodSchema.safeParse(params).data;
-  const isValid =
-    period && period.from <= period.to && period.to < addMonths(period.from, MAX_PERIOD_MONTHS);
-  return isValid ? period : createPeriod(currentMonth, DEFAULT_PERIOD_MONTHS);
+  return periodSchema.safeParse(params).data ?? createPeriod(currentMonth, DEFAULT_PERIOD_MONTHS);
 }
 
 export function isInPeriod(month: Month, { from, to }: Period): boolean {

@@ -4,7 +4,7 @@ import { parseCsv } from '@/test/support/csv';
 import { dayAt } from '../days';
 import type { Organization } from '../organization/organization';
 import type { SubmittedRequest } from '../requests/request';
-import { formatCsvHeader, formatCsvRows } from './csv';
+import { formatCsvHeader, formatCsvRow } from './csv';
 import { createRequestColumns } from './request-export';
 
 function exportRequest(
@@ -16,7 +16,7 @@ function exportRequest(
     getDay: (instant) => dayAt(instant, 0),
   });
   const request = { ...createApprovedRequest({}), ...overrides };
-  return formatCsvHeader(columns) + formatCsvRows(columns, [request]);
+  return formatCsvHeader(columns) + formatCsvRow(columns, request);
 }
 
 test('a title with a comma, quotes and non-ASCII text is one row that parses back unchanged', () => {

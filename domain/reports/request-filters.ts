@@ -3,7 +3,9 @@ import * as z from 'zod';
 import { daySchema } from '../days';
 import { idSchema } from '../ids';
 import { REQUEST_TYPES, SUBMITTED_STATUSES, type SubmittedRequest } from '../requests/request';
-import { searchWords } from '../text';
+import { optionalLine, searchWords } from '../text';
+
+const MAX_SEARCH_LENGTH = 200;
 
 const optionalIdSchema = idSchema.optional().catch(undefined);
 // Firestore throws on a timestamp outside the years 1 to 9999, which a date input can produce.
@@ -31,10 +33,11 @@ export const NO_FILTERS: RequestFilters = Object.fromEntries(
 );
 
 /** If `search` contains a word, `filters` are ignored. */
-export interface RequestCriteria {
-  filters: RequestFilters;
-  search: string;
-}
+export const requestCriteriaSchema = z.strictObject({
+  filters: requestFiltersSchema,
+  search: optionalLine(MAX_SEARCH_LENGTH),
+});
+export type RequestCriteria = z.infer<typeof requestCriteriaSchema>;
 
 /** Drops empty and invalid values from `params`, and swaps `from` and `to` if they are reversed. */
 export function parseRequestFilters(params: object): RequestFilters {

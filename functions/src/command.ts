@@ -13,6 +13,7 @@ import { createCallable } from './callable';
 import { type Call, callerOf } from './caller';
 import { inviteHandlers } from './invites/handlers';
 import { organizationHandlers } from './organization/handlers';
+import { reportHandlers } from './reports/handlers';
 import { requestHandlers } from './requests/handlers';
 
 type Handlers = {
@@ -23,6 +24,7 @@ const handlers: Handlers = {
   ...accountHandlers,
   ...inviteHandlers,
   ...organizationHandlers,
+  ...reportHandlers,
   ...requestHandlers,
 };
 

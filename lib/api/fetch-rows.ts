@@ -3,7 +3,6 @@ import {
   type Firestore,
   FirestoreError,
   getDocsFromServer,
-  limit,
   query,
   type Query,
   type QueryDocumentSnapshot,
@@ -53,20 +52,20 @@ export async function fetchRowsByField<Row extends object>(
   return results.flat();
 }
 
-/**
- * Calls `onPage` with each page of `rowQuery`. The query must be ordered by an immutable field, or
- * a concurrent update could move a row across the cursor.
- */
-export async function fetchPages<Row>(
-  rowQuery: Query<Row>,
-  onPage: (rows: Row[]) => void,
-  pageSize = FETCH_PAGE_SIZE,
-): Promise<void> {
+/** Reads `spec` in pages. `spec.orderBy` must be immutable, so that no row crosses the cursor. */
+export async function fetchAllRows<Row extends object>(
+  firestore: Firestore,
+  spec: ListSpec<Row>,
+): Promise<Row[]> {
+  const firstPage = buildQuery(firestore, { ...spec, limit: FETCH_PAGE_SIZE });
+  const rows: Row[] = [];
   let cursor: QueryDocumentSnapshot<Row> | undefined;
   do {
-    const remainingRows = cursor ? query(rowQuery, startAfter(cursor)) : rowQuery;
-    const snapshots = await fetchSnapshots(query(remainingRows, limit(pageSize)));
-    onPage(snapshots.map((snapshot) => snapshot.data()));
-    cursor = snapshots.length === pageSize ? snapshots.at(-1) : undefined;
+    const snapshots = await fetchSnapshots(
+      cursor ? query(firstPage, startAfter(cursor)) : firstPage,
+    );
+    rows.push(...snapshots.map((snapshot) => snapshot.data()));
+    cursor = snapshots[FETCH_PAGE_SIZE - 1];
   } while (cursor);
+  return rows;
 }

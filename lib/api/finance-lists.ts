@@ -1,5 +1,9 @@
-import { useEffect } from 'react';
-
+import {
+  createAllRequestsSpec,
+  createAwaitingPayoutSpec,
+  createOpenAdvancesSpec,
+  createReportSpec,
+} from '@/domain/reports/queries';
 import { listStageDurations, type Report } from '@/domain/reports/report';
 import {
   hasSearchWords,
@@ -8,20 +12,16 @@ import {
 } from '@/domain/reports/request-filters';
 import type { SubmittedRequest } from '@/domain/requests/request';
 
+import { utcOffsetMinutes } from '../locale';
 import { useMember } from '../stores/session';
-import {
-  createAllRequestsSpec,
-  createAwaitingPayoutSpec,
-  createOpenAdvancesSpec,
-  createReportSpec,
-} from './finance-queries';
-import { type Live, type LivePage, PAGE_SIZE, useLiveList, useLivePage } from './live';
+import { type Live, type LivePage, useFilteredPage, useLiveList, useLivePage } from './live';
 
 export function useAllRequests(criteria: RequestCriteria): LivePage<SubmittedRequest> {
   const { filters, search } = criteria;
   // Saving every filter combination would grow the device's cache without limit.
   const saved = search === '' && listActiveFilters(filters).length === 0;
-  const page = useLivePage(createAllRequestsSpec(useMember().orgId, criteria), { saved });
+  const spec = createAllRequestsSpec(useMember().orgId, criteria, utcOffsetMinutes());
+  const page = useLivePage(spec, { saved });
   return useFilteredPage(page, (request) => hasSearchWords(request, search));
 }
 
@@ -44,17 +44,4 @@ export function useOldestAwaitingPayout(limit: number): Live<SubmittedRequest[]>
 
 export function useOldestOpenAdvances(limit: number): Live<SubmittedRequest[]> {
   return useLiveList({ ...createOpenAdvancesSpec(useMember().orgId), limit }, { saved: true });
-}
-
-/** Applies a condition that Firestore cannot, and loads more until `PAGE_SIZE` rows match. */
-function useFilteredPage<Row>(page: LivePage<Row>, isMatch: (row: Row) => boolean): LivePage<Row> {
-  const { hasMore, loadMore } = page;
-  const matches = page.data?.filter(isMatch);
-  const needsMore = hasMore && (matches?.length ?? 0) < PAGE_SIZE;
-
-  useEffect(() => {
-    if (needsMore) loadMore();
-  }, [needsMore, loadMore]);
-
-  return { ...page, data: needsMore && matches?.length === 0 ? undefined : matches };
 }

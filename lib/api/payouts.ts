@@ -9,13 +9,12 @@ import type { Firestore } from 'firebase/firestore';
 import { unique } from '@/domain/ids';
 import type { Member } from '@/domain/organization/member';
 import { paths } from '@/domain/paths';
+import { createAwaitingPayoutSpec, createOpenAdvancesSpec } from '@/domain/reports/queries';
 import { requiresOtherFinanceMember } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
 
 import { useMember } from '../stores/session';
-import { fetchPages, fetchRows, fetchRowsByField } from './fetch-rows';
-import { createAwaitingPayoutSpec, createOpenAdvancesSpec } from './finance-queries';
-import { buildQuery } from './live';
+import { fetchAllRows, fetchRows, fetchRowsByField } from './fetch-rows';
 import { useFirestore } from './refs';
 
 /** The server's current data for a Pay many selection. */
@@ -55,12 +54,7 @@ export function useFetchAllAwaitingPayout(): UseMutationResult<SubmittedRequest[
   const firestore = useFirestore();
   const { orgId } = useMember();
   return useMutation({
-    mutationFn: async () => {
-      const requests: SubmittedRequest[] = [];
-      const awaitingQuery = buildQuery(firestore, createAwaitingPayoutSpec(orgId));
-      await fetchPages(awaitingQuery, (page) => requests.push(...page));
-      return requests;
-    },
+    mutationFn: () => fetchAllRows(firestore, createAwaitingPayoutSpec(orgId)),
   });
 }
 

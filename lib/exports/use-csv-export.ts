@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { useFirestore } from '../api/refs';
+import { useCommand } from '../api/commands';
 import { errorText } from '../i18n/problem-text';
 import { today } from '../locale';
 import { useOrganization } from '../stores/session';
@@ -16,16 +16,17 @@ export interface CsvExport {
 }
 
 export function useCsvExport(): CsvExport {
-  const firestore = useFirestore();
-  const organization = useOrganization();
+  const { run: fetchPage } = useCommand('exportCsvPage');
+  const { currency } = useOrganization();
   const { mutate, isPending } = useMutation({
-    mutationFn: (source: CsvSource) => runExport(source, { firestore, organization }),
+    mutationFn: (source: CsvSource) => runExport(source, { currency, fetchPage }),
     onError: (error) => toast(errorText(error), 'red'),
   });
   return { exportCsv: mutate, isExporting: isPending };
 }
 
 async function runExport(source: CsvSource, options: BuildOptions): Promise<void> {
+  toast(t('finance.exports.started'), 'navy');
   const { text, rowCount } = await buildCsv(source, {
     ...options,
     onProgress: (count) => toast(t('finance.exports.progress', { count }), 'navy'),

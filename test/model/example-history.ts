@@ -43,6 +43,7 @@ const STEPS: [CommandName, Partial<Choices>?][] = [
   ['setAbsence', { targetIndex: BRUNO, dayCount: 35 }],
   ['approveMany'],
   ['payMany'],
+  ['exportCsvPage'],
 
   ['submit'],
   ['reassignRequest', { secondIndex: CHEN }],

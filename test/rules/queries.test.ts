@@ -16,7 +16,7 @@ import type { QueryRow } from './table/row';
 type HookRow = Extract<QueryRow, { useQuery: unknown }>;
 type AnyListSpec = ListSpec<Record<string, unknown>>;
 
-const QUERY_CALL_PATTERN = /\b(useLiveList|useLivePage|buildQuery|fetchRows\w*|getDocs\w*)[<(]/;
+const QUERY_CALL_PATTERN = /\b(useLiveList|useLivePage|buildQuery|fetch\w*Rows\w*|getDocs\w*)[<(]/;
 /** These run queries that other modules define. */
 const GENERIC_MODULES = ['api/live.ts', 'api/fetch-rows.ts'];
 

@@ -7,7 +7,7 @@ import type { PropsWithChildren } from 'react';
 import { ServicesContext } from '@/contexts/services';
 import { createFields } from '@/dev/client/drafts';
 import { approve, reread, seen } from '@/dev/client/requests';
-import { createAwaitingPayoutSpec } from '@/lib/api/finance-queries';
+import { createAwaitingPayoutSpec } from '@/domain/reports/queries';
 import { PAGE_SIZE, useLivePage } from '@/lib/api/live';
 import type { Services } from '@/lib/services';
 import { type Company, createCompany } from '@/test/support/company';
@@ -20,7 +20,7 @@ async function submitAdvance({ employee }: Company) {
 
 function renderAwaitingPayout({ orgId, finance }: Company) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  const services = { firestore: finance.firestore } as Services;
+  const services = { app: finance.firestore.app } as Services;
   function Providers({ children }: PropsWithChildren) {
     return (
       <ServicesContext value={services}>

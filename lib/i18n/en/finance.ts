@@ -150,6 +150,7 @@ export const finance = {
     payouts: 'Payouts (CSV)',
     logEvents: 'Log events (CSV)',
     hint: 'Payouts with their offsets and returns, or every logged step, for {{period}}.',
+    started: 'Exporting…',
     progress_one: 'Exporting… {{count, number}} row',
     progress_other: 'Exporting… {{count, number}} rows',
     done_one: 'Exported {{count, number}} row',

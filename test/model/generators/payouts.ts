@@ -73,6 +73,13 @@ export const PAYOUT_GENERATORS: CommandGenerators = {
       };
     },
   },
+  exportCsvPage: {
+    weight: 1,
+    generateCall: (choices, state) => ({
+      actorId: selectActorIdByRole('finance', choices, state),
+      input: { source: { kind: 'log-events', startsAt: 0, endsAt: state.now }, cursor: null },
+    }),
+  },
   correctPayout: {
     weight: 3,
     generateCall(choices, state) {

@@ -35,6 +35,9 @@ export function runOrganizationCommand(
     case 'deleteDraft':
       organization.draftIds.delete(input.requestId);
       return;
+    case 'exportCsvPage':
+      if (!holds(actor, 'finance', 'admin')) refuse('notAllowed');
+      return;
     case 'setAbsence':
       return setAbsence(organization, input, step);
     default:

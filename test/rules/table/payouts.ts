@@ -70,6 +70,13 @@ export const PAYOUT_ROWS: TableSection = {
         comment: 'Unspent',
       }),
     },
+    exportCsvPage: {
+      allowed: FINANCE_AND_ADMIN,
+      createInput: () => ({
+        source: { kind: 'payouts', period: { from: '2026-01', to: '2026-06' } },
+        cursor: null,
+      }),
+    },
     correctPayout: {
       allowed: ['finance'],
       createInput: async (fixture) => ({

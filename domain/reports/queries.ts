@@ -1,20 +1,22 @@
-import type { Day } from '@/domain/days';
-import { paths } from '@/domain/paths';
-import {
-  addMonths,
-  getFirstDay,
-  getLastDay,
-  listMonths,
-  type Period,
-} from '@/domain/reports/period';
-import type { Report } from '@/domain/reports/report';
-import { getSearchKeyword, type RequestCriteria } from '@/domain/reports/request-filters';
-import { SUBMITTED_STATUSES, type SubmittedRequest } from '@/domain/requests/request';
+import { addDays, getEndOfDay } from '../days';
+import { type Path, paths } from '../paths';
+import { addMonths, getFirstDay, getLastDay, listMonths, type Period } from './period';
+import type { Report } from './report';
+import { getSearchKeyword, type RequestCriteria } from './request-filters';
+import { SUBMITTED_STATUSES, type SubmittedRequest } from '../requests/request';
 
-import type { ListSpec } from './live';
+type Operator = '==' | '<' | '<=' | '>=' | 'in' | 'array-contains' | 'array-contains-any';
+type Condition = [field: keyof SubmittedRequest, operator: Operator, value: unknown];
 
-type RequestSpec = ListSpec<SubmittedRequest>;
-type Condition = NonNullable<RequestSpec['where']>[number];
+/** A query as plain data, so that the app's lists and the server's exports share it. */
+export interface RequestSpec {
+  path: Path<SubmittedRequest>;
+  where: Condition[];
+  orderBy: [field: keyof SubmittedRequest, direction: 'asc' | 'desc'];
+  /** Inclusive bounds on the `orderBy` field. */
+  startAt?: Date | string;
+  endAt?: Date | string;
+}
 
 // The security rules allow finance a query only if its `status` condition excludes drafts.
 const IS_SUBMITTED: Condition = ['status', 'in', SUBMITTED_STATUSES];
@@ -28,16 +30,12 @@ function createSpec(
   return { path: paths.requests<SubmittedRequest>(orgId), where, orderBy };
 }
 
-export function getLocalDayStart(day: Day): Date {
-  return new Date(`${day}T00:00:00`);
-}
-
-export function getLocalDayEnd(day: Day): Date {
-  return new Date(`${day}T23:59:59.999`);
-}
-
 /** Uses no range filter, so Firestore serves every combination by merging one index per field. */
-export function createAllRequestsSpec(orgId: string, criteria: RequestCriteria): RequestSpec {
+export function createAllRequestsSpec(
+  orgId: string,
+  criteria: RequestCriteria,
+  utcOffsetMinutes: number,
+): RequestSpec {
   const keyword = getSearchKeyword(criteria.search);
   if (keyword) return createSpec(orgId, [IS_SUBMITTED, ['searchTerms', 'array-contains', keyword]]);
 
@@ -49,8 +47,8 @@ export function createAllRequestsSpec(orgId: string, criteria: RequestCriteria):
   if (approverId) where.push(['currentApproverIds', 'array-contains', approverId]);
   return {
     ...createSpec(orgId, where),
-    startAt: to && getLocalDayEnd(to),
-    endAt: from && getLocalDayStart(from),
+    startAt: to && new Date(getEndOfDay(to, utcOffsetMinutes) - 1),
+    endAt: from && new Date(getEndOfDay(addDays(from, -1), utcOffsetMinutes)),
   };
 }
 

@@ -1,0 +1,3 @@
+import { handleExportCsvPage } from './export-csv-page';
+
+export const reportHandlers = { exportCsvPage: handleExportCsvPage };
