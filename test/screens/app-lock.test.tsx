@@ -5,6 +5,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Person } from '@/dev/client/person';
 import { MINUTE_MS } from '@/domain/days';
+import { useLockSetting } from '@/lib/stores/app-lock';
 
 import { createAdmin } from '../support/company';
 import { renderApp } from '../support/render-app';
@@ -33,7 +34,8 @@ function setBiometricResult(success: boolean): void {
 }
 
 async function setLockSwitch(value: boolean): Promise<void> {
-  await fireEventAsync(screen.getByRole('switch', { name: 'App lock' }), 'valueChange', value);
+  // Testing Library's role query matches only the iOS switch component.
+  await fireEventAsync(screen.getByLabelText('App lock'), 'valueChange', value);
 }
 
 function emitAppState(state: AppStateStatus): void {
@@ -56,13 +58,13 @@ test('the lock cannot be enabled without enrolled biometrics', async () => {
   jest.mocked(isEnrolledAsync).mockResolvedValue(false);
   await setLockSwitch(true);
   expect(screen.getByText(/^Set up a face or fingerprint/)).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
+  expect(useLockSetting.getState().userIds).not.toContain(admin.id);
 });
 
 test('the lock is not enabled if the biometric prompt is cancelled', async () => {
   setBiometricResult(false);
   await setLockSwitch(true);
-  expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
+  expect(useLockSetting.getState().userIds).not.toContain(admin.id);
 });
 
 describe('with the lock enabled', () => {
