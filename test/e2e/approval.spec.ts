@@ -30,6 +30,7 @@ test('acceptance 4: a submission is pending at stage 1 and reaches the open Inbo
   await expect(detail.getStatus('Pending')).toBeVisible();
   await expect(detail.summary).toContainText('Stage 1 of 2 · Manager');
   await expect(detail.events).toHaveText([/^Submitted.*Dana Ito/]);
+  await expect(detail.upcomingSteps).toHaveText([/^Manager.*Waiting for Omar Diaz/, /^Finance/]);
   await expect(inbox.getRow(TITLE)).toHaveText(/Dana Ito.*\$1,250\.00.*\d min/);
 });
 

@@ -170,3 +170,26 @@ test('review: a wide screen shows the Inbox, the request and its receipt togethe
   await expect(review.page.getByRole('img', { name: 'receipt.jpg' })).toBeInViewport();
   await expect(inbox.getRow(title)).toBeInViewport();
 });
+
+test('review: an amount above the category limit shows the limit', async ({ open }) => {
+  const { admin, employee, manager } = await createCompany();
+  const travel = { id: 'travel', name: 'Travel', ledgerCode: '', archived: false };
+  await admin.run('saveCategory', { ...travel, limitMinor: 10_000 });
+  await submit(employee, { category: 'travel', amountMinor: 10_001 });
+
+  const review = await new InboxPage(await open(manager, '/inbox')).openRequest('Over the limit');
+
+  await expect(review.page.getByText('Over this category’s limit of $100.00')).toBeVisible();
+});
+
+test('review: the note of an approval appears on the timeline', async ({ open }) => {
+  const { employee, manager } = await createCompany();
+  const path = getRequestPath(await submit(employee));
+  const detail = new RequestPage(await open(employee, path));
+  const review = new RequestPage(await open(manager, path));
+
+  await review.selectMenuItem('Approve with a note');
+  await review.submitDialog('Approve', 'Fine by me');
+
+  await expect(detail.events.last()).toHaveText(/^Approved · Manager.*Fine by me/);
+});
