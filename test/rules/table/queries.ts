@@ -20,7 +20,7 @@ import { useMyOpenAdvances } from '@/lib/api/my-advances';
 import { useMyRequests } from '@/lib/api/request-lists';
 import { usePeriodSummary, useTotals } from '@/lib/api/totals';
 import { fetchLastCategory } from '@/lib/drafts/last-category';
-import { ownAttachments } from '@/lib/drafts/own-attachments';
+import { fetchFileCopies, ownAttachments } from '@/lib/drafts/own-attachments';
 
 import { FINANCE_AND_ADMIN, MEMBERS, REQUEST_READERS } from '../support/actors';
 import { FINANCE_QUERY_ROWS, LONGEST_PERIOD } from './finance-queries';
@@ -101,6 +101,13 @@ export const QUERY_ROWS: Record<string, Record<string, QueryRow>> = {
       allowed: OWNER,
       runQuery: (firestore, { orgId, owner }) =>
         fetchLastCategory(firestore, { orgId, uid: owner.id }, 'Harbor Cabs'),
+    },
+  },
+  'drafts/own-attachments.ts': {
+    'files to copy': {
+      allowed: OWNER,
+      runQuery: (firestore, { orgId, owner, paid }) =>
+        fetchFileCopies(firestore, { orgId, uid: owner.id }, paid.id),
     },
   },
   'drafts/use-draft-files.ts': {
