@@ -15,7 +15,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: Props): Rea
       {...content}
       trailing={
         <Switch
-          aria-label={content.title}
+          accessibilityLabel={content.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}
