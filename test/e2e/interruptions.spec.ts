@@ -16,26 +16,26 @@ interface Step {
   name: string;
   /** The HTTP request that the step causes. */
   endpoint: RegExp;
-  run(editor: EditorPage): Promise<void>;
+  runAction(editor: EditorPage): Promise<void>;
 }
 
 const STEPS: Step[] = [
   {
     name: 'saving the fields',
     endpoint: ENDPOINTS.draftCommit,
-    run: (editor) => editor.fill({ amount: '103', title: 'Hotel' }),
+    runAction: (editor) => editor.fill({ amount: '103', title: 'Hotel' }),
   },
   {
     name: 'the first upload',
     endpoint: ENDPOINTS.upload,
-    run: async (editor) => editor.attach({ name: 'a.jpg', buffer: await receiptPhoto() }),
+    runAction: async (editor) => editor.attach({ name: 'a.jpg', buffer: await receiptPhoto() }),
   },
   {
     name: 'the second upload',
     endpoint: ENDPOINTS.upload,
-    run: async (editor) => editor.attach({ name: 'b.pdf', buffer: await invoicePdf() }),
+    runAction: async (editor) => editor.attach({ name: 'b.pdf', buffer: await invoicePdf() }),
   },
-  { name: 'Submit', endpoint: ENDPOINTS.command, run: (editor) => editor.submit() },
+  { name: 'Submit', endpoint: ENDPOINTS.command, runAction: (editor) => editor.submit() },
 ];
 
 interface Interruption {
@@ -51,7 +51,7 @@ const INTERRUPTIONS: Interruption[] = [
     isDelivered: false,
     async runStep(step, editor) {
       const { waitForRoute } = await interceptNextRequest(editor.page, step.endpoint);
-      await step.run(editor);
+      await step.runAction(editor);
       const route = await waitForRoute();
       await goOffline(editor.page);
       await route.abort();
@@ -64,7 +64,7 @@ const INTERRUPTIONS: Interruption[] = [
     async runStep(step, editor) {
       await serveBundlesOffline(editor.page);
       await goOffline(editor.page);
-      await step.run(editor);
+      await step.runAction(editor);
       await editor.page.reload();
       await expect(editor.field('amount')).toHaveValue('103');
       await goOnline(editor.page);
@@ -75,7 +75,7 @@ const INTERRUPTIONS: Interruption[] = [
     isDelivered: true,
     async runStep(step, editor) {
       const { waitForRoute } = await interceptNextRequest(editor.page, step.endpoint);
-      await step.run(editor);
+      await step.runAction(editor);
       const response = await (await waitForRoute()).fetch();
       expect(response.ok()).toBe(true);
       await editor.page.reload();
@@ -95,11 +95,11 @@ for (const interruption of INTERRUPTIONS) {
       const stepIndex = STEPS.indexOf(interruptedStep);
 
       for (const step of STEPS.slice(0, stepIndex)) {
-        await step.run(editor);
+        await step.runAction(editor);
         await expect(editor.text('Synced')).toBeVisible();
       }
       await interruption.runStep(interruptedStep, editor);
-      for (const step of STEPS.slice(stepIndex + 1)) await step.run(editor);
+      for (const step of STEPS.slice(stepIndex + 1)) await step.runAction(editor);
       // The app never resends a Submit by itself.
       if (interruptedStep.name === 'Submit' && !interruption.isDelivered) await editor.submit();
 
