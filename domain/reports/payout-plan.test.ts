@@ -13,7 +13,7 @@ import {
 } from './payout-plan';
 
 const advance: SubmittedRequest = createPaidAdvance(40_000);
-const baseClaim: SubmittedRequest = createApprovedRequest({});
+const baseClaim: SubmittedRequest = createApprovedRequest({}, {});
 
 function createClaim(amountMinor: number, overrides?: Partial<SubmittedRequest>): SubmittedRequest {
   return { ...baseClaim, amountMinor, ...overrides };

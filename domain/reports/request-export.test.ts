@@ -12,10 +12,10 @@ function exportRequest(
   organizationOverrides?: Partial<Organization>,
 ): string {
   const columns = createRequestColumns({
-    organization: { ...organization, ...organizationOverrides },
+    organization: { ...organization, name: 'Acme', createdAt: 0, ...organizationOverrides },
     getDay: (instant) => dayAt(instant, 0),
   });
-  const request = { ...createApprovedRequest({}), ...overrides };
+  const request = { ...createApprovedRequest({}, {}), ...overrides };
   return formatCsvHeader(columns) + formatCsvRow(columns, request);
 }
 

@@ -27,6 +27,6 @@ test.each([
   ['café dinner', false],
   ['unch', false],
 ])('hasSearchWords for "%s" returns %s', (search, expected) => {
-  const request = createPendingRequest({ title: 'Lunch at the Café' });
+  const request = createPendingRequest({ title: 'Lunch at the Café' }, {});
   expect(hasSearchWords(request, search)).toBe(expected);
 });
