@@ -8,7 +8,7 @@ const instantSchema = z.int().min(0).max(Date.parse('9999-01-01'));
 
 const exportSourceSchema = z.discriminatedUnion('kind', [
   z.strictObject({ kind: z.literal('requests'), criteria: requestCriteriaSchema }),
-  z.strictObject({ kind: z.enum(['payouts', 'returns']), period: periodSchema }),
+  z.strictObject({ kind: z.enum(['payouts', 'returns']), period: periodSchema.strict() }),
   // `endsAt` is exclusive. The device computes both, because only it knows its daylight saving rules.
   z.strictObject({ kind: z.literal('log-events'), startsAt: instantSchema, endsAt: instantSchema }),
 ]);
