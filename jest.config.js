@@ -7,6 +7,7 @@ function nodeProject(displayName, testMatch, setupFilesAfterEnv = []) {
     ...shared,
     displayName,
     testMatch,
+    testEnvironment: '<rootDir>/test/support/environment.ts',
     setupFilesAfterEnv,
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transform: { '\\.tsx?$': '@swc/jest' },

@@ -1,21 +1,11 @@
-import { TestEnvironment } from 'jest-environment-node';
+import EmulatorEnvironment from '../environment';
 
-/**
- * Jest's transforms block the event loop for longer than a server's keep-alive timeout, and the
- * next request would then be sent on a socket that the server has closed.
- */
-const fetchWithoutKeepAlive: typeof fetch = async (input, init) => {
-  const request = new Request(input, init);
-  request.headers.set('Connection', 'close');
-  return fetch(request, { signal: init?.signal });
-};
-
-/** React Native's test environment, plus `nodeFetch`, because Expo replaces the global `fetch`. */
-export default class PhoneEnvironment extends TestEnvironment {
+/** Adds React Native's export conditions, and `nodeFetch`, because Expo replaces `fetch`. */
+export default class PhoneEnvironment extends EmulatorEnvironment {
   override customExportConditions = ['require', 'react-native'];
 
   override async setup(): Promise<void> {
     await super.setup();
-    this.global.nodeFetch = fetchWithoutKeepAlive;
+    this.global.nodeFetch = this.global.fetch;
   }
 }
