@@ -76,7 +76,7 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   group: { gap: 0, padding: 0, overflow: 'hidden' },
   row: { minHeight: 56, paddingHorizontal: space.lg, paddingVertical: space.md },
-  content: { flex: 1, rowGap: space.xs },
+  content: { flex: 1, justifyContent: 'flex-end', rowGap: space.xs },
   // A wide `trailing` wraps to its own line instead of narrowing the titles below `flexBasis`.
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   button: { borderRadius: radius.card, outlineOffset: -2 },
