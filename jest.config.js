@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/(dev/build|functions/build|dist)/'],
 };
@@ -47,7 +49,8 @@ function phoneProject(platform) {
 
 /** @type {import('jest').Config} */
 module.exports = {
-  maxWorkers: 2,
+  // The functions emulator runs four calls at a time.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 90_000,
   projects: [
     nodeProject('unit', [

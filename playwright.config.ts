@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { testStack } from './dev/stack/local-stacks';
 import { requireChromium } from './dev/stack/prerequisites';
@@ -9,7 +10,8 @@ export default defineConfig({
   tsconfig: require.resolve('./tsconfig.json'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // The functions emulator runs four calls at a time.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

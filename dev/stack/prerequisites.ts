@@ -5,6 +5,8 @@ import path from 'node:path';
 import { Problem } from './script';
 
 const BROWSERS = [
+  // Preferred, because the full browser renders its own UI for every browser context.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
