@@ -27,6 +27,9 @@ export const test = base.extend<Fixtures>({
       const storageState = person ? createStorageState(person) : undefined;
       const context = await browser.newContext({ storageState, ...options });
       contexts.push(context);
+      // In the headless shell, `setOffline` fires no event on `navigator.connection`. Without that
+      // object, NetInfo listens to `online` and `offline`, as it does in Safari and Firefox.
+      await context.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'connection'));
       context.on('weberror', (thrown) => errors.push(thrown.error().stack ?? `${thrown.error()}`));
       context.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
       const page = await context.newPage();
