@@ -1,30 +1,25 @@
 import type { ReactElement } from 'react';
-import { Modal } from 'react-native';
 
+import { ModalLayer } from '@/components/ui/ModalLayer';
 import { Overlays } from '@/components/ui/Overlays';
 import type { ShownFile } from '@/lib/media/shown-file';
 
 import { ViewerScreen } from './ViewerScreen';
 
-export interface FileViewerProps {
+interface Props {
   files: ShownFile[];
-  /** The file on show, or `null` while the viewer is closed. */
+  /** The id of the displayed file, or null while the viewer is closed. */
   openId: string | null;
   onChange(openId: string | null): void;
 }
 
-export function FileViewer({ files, openId, onChange }: FileViewerProps): ReactElement | null {
+export function FileViewer({ files, openId, onChange }: Props): ReactElement | null {
   const file = files.find(({ id }) => id === openId);
   if (!file) return null;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={file.fileName}
-      onRequestClose={() => onChange(null)}
-    >
+    <ModalLayer label={file.fileName} onClose={() => onChange(null)}>
       <ViewerScreen files={files} file={file} onChange={onChange} />
       <Overlays />
-    </Modal>
+    </ModalLayer>
   );
 }

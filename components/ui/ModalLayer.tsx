@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 
@@ -25,7 +26,8 @@ export function ModalLayer({ label, onClose, children }: Props): ReactElement {
       aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={() => onClose()}
     >
-      {children}
+      {/* The modal covers the tab bar, so a `Screen` inside it needs the bottom inset. */}
+      <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>
     </Modal>
   );
 }

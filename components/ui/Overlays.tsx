@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, shadow, space } from '@/constants/layout';
@@ -52,6 +52,8 @@ function QuestionDialog({
   answer,
 }: OpenQuestion): ReactElement {
   const { t } = useTranslation();
+  // `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <DialogFrame
       title={title}

@@ -28,6 +28,8 @@ export function TextField<Values extends FieldValues, Output>({
   return (
     <Field {...frame}>
       <InputBox
+        // The default blurs first, which closes and reopens the keyboard between two fields.
+        submitBehavior={props.enterKeyHint === 'next' ? 'submit' : undefined}
         {...props}
         ref={attach}
         aria-label={label}

@@ -1,7 +1,6 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import { ExportIcon } from '@/components/finance/ExportButton';
 import { PayoutDetailsFields } from '@/components/finance/PayoutDetailsFields';
@@ -26,6 +25,7 @@ import type { PayableSelection } from '@/lib/api/payouts';
 import { useCsvExport } from '@/lib/exports/use-csv-export';
 import { moneyText } from '@/lib/format';
 import { submitForm, useCheckedForm } from '@/lib/hooks/use-checked-form';
+import { useHardwareBack } from '@/lib/hooks/use-hardware-back';
 import { useLeaveGuard } from '@/lib/hooks/use-leave-guard';
 import { today } from '@/lib/locale';
 import { confirmDiscard } from '@/lib/stores/confirm';
@@ -66,14 +66,7 @@ export function ReviewStep({ payable, onBack, onPay }: Props): ReactElement {
   }
 
   // Android's back button would otherwise close the route and discard the selection.
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      void goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  });
+  useHardwareBack(true, goBack);
 
   async function exportTransfers(details: PayoutDetails): Promise<void> {
     exportCsv({ kind: 'transfers', payouts, details, submitters });

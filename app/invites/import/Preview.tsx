@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { column, space } from '@/constants/layout';
 import { listInvitees, type PlannedRow } from '@/domain/invites/plan-import';
+import { useHardwareBack } from '@/lib/hooks/use-hardware-back';
 
 import { PlannedRowCard } from './PlannedRowCard';
 import { SendBar } from './SendBar';
@@ -35,6 +36,7 @@ export function Preview({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<Filter>('all');
+  useHardwareBack(true, onBack);
   const filterRows = (value: Filter): PlannedRow[] =>
     rows.filter(({ outcome }) => value === 'all' || outcome === value);
   const problemCount = filterRows('problem').length;
