@@ -19,6 +19,9 @@ export const typeScale = {
 
 export type TextVariant = keyof typeof typeScale;
 
+/** The largest system font scale for headers and buttons, which may be outside the scroll view. */
+export const MAX_CONTROL_FONT_SCALE = 2;
+
 /** Mobile Safari zooms into a field whose text is any smaller. */
 export const FIELD_FONT_SIZE = 16;
 

@@ -12,6 +12,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { CONTROL_HEIGHT, radius, space, TOUCH_TARGET } from '@/constants/layout';
 import type { Palette } from '@/constants/palette';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/type';
 import { usePalette } from '@/contexts/theme';
 
 import { Row } from './Row';
@@ -80,7 +81,11 @@ export function Button({
       <View style={styles.content}>
         {busy && <ActivityIndicator aria-hidden color={color} />}
         {Icon && !busy && <Icon aria-hidden size={18} color={color} />}
-        <Text variant="strong" style={[styles.label, { color }]}>
+        <Text
+          variant="strong"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={[styles.label, { color }]}
+        >
           {label}
         </Text>
       </View>
@@ -97,7 +102,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-type Colours = Record<'color' | 'backgroundColor' | 'borderColor', string>;
+type VariantColors = Record<'color' | 'backgroundColor' | 'borderColor', string>;
 
 function getVariantColors({
   accent,
@@ -105,7 +110,7 @@ function getVariantColors({
   text,
   outline,
   tones,
-}: Palette): Record<Variant, Colours> {
+}: Palette): Record<Variant, VariantColors> {
   const backgroundColor = 'transparent';
   return {
     main: { color: onAccent, backgroundColor: accent, borderColor: accent },

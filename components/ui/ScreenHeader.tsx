@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/type';
 import { themedStyles } from '@/contexts/theme';
 
 import { ContentColumnContext } from './content-column';
@@ -42,11 +43,22 @@ export function ScreenHeader({
         )}
         {icon && <IconTile icon={icon} />}
         <View style={styles.titles}>
-          <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" soft numberOfLines={3}>
+            <Text
+              variant="caption"
+              soft
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}
