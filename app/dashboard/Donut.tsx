@@ -15,7 +15,7 @@ const SHORTEST_ARC = 2;
 export interface Slice {
   key: string;
   count: number;
-  colour: string;
+  color: string;
 }
 
 /** A picture of figures that are also given in text. `children` sit in its middle. */
@@ -33,11 +33,11 @@ export function Donut({
       <View aria-hidden style={styles.ring}>
         <Svg width={SIZE} height={SIZE} fill="none">
           {arcs.length === 0 && <Circle {...RING} stroke={tones.grey.tint} />}
-          {arcs.map(({ key, colour, start, length }) => (
+          {arcs.map(({ key, color, start, length }) => (
             <Circle
               {...RING}
               key={key}
-              stroke={colour}
+              stroke={color}
               strokeDasharray={[length, CIRCUMFERENCE - length]}
               strokeDashoffset={CIRCUMFERENCE - start}
             />

@@ -29,7 +29,7 @@ export function StatusBreakdown({ tallies }: { tallies: Tallies }): ReactElement
     ...tallyOf(tallies, status),
     key: status,
     label: status === 'changes_requested' ? t('dashboard.changes') : t(`terms.status.${status}`),
-    colour: tones[STATUS_TONES[status]].ink,
+    color: tones[STATUS_TONES[status]].ink,
   }));
   const total = slices.reduce((sum, { count }) => sum + count, 0);
 
@@ -46,10 +46,10 @@ export function StatusBreakdown({ tallies }: { tallies: Tallies }): ReactElement
             </Text>
           </Donut>
           <View role="list" aria-label={t('dashboard.byStatus')} style={styles.legend}>
-            {slices.map(({ key, label, colour, count, sum }) => (
+            {slices.map(({ key, label, color, count, sum }) => (
               <View key={key} role="listitem">
                 <AmountRow
-                  leading={<View style={[styles.dot, { backgroundColor: colour }]} />}
+                  leading={<View style={[styles.dot, { backgroundColor: color }]} />}
                   label={dotted(label, count.toLocaleString(deviceLocale))}
                   value={moneyText(sum, currency)}
                   onPress={() => navigate('AllRequests', { status: key })}

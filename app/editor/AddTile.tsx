@@ -17,14 +17,14 @@ const SOURCE_ICONS = { camera: Camera, library: Images, file: FileText };
 
 interface Props {
   label: string;
-  /** With no files beside it, it fills the row and says what it takes. */
-  alone: boolean;
+  /** If true, the tile fills the row and lists the accepted file types. */
+  isFullWidth: boolean;
   busy: boolean;
   onChoose(source: Source): void;
 }
 
-/** Asks where the next files should come from. */
-export function AddTile({ label, alone, busy, onChoose }: Props): ReactElement {
+/** Opens the menu of file sources. */
+export function AddTile({ label, isFullWidth, busy, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
@@ -48,7 +48,7 @@ export function AddTile({ label, alone, busy, onChoose }: Props): ReactElement {
       aria-busy={busy}
       disabled={busy}
       onPress={showSourceSheet}
-      style={[styles.tile, alone && styles.alone]}
+      style={[styles.tile, isFullWidth && styles.fullWidth]}
     >
       <>
         {busy ? (
@@ -56,11 +56,11 @@ export function AddTile({ label, alone, busy, onChoose }: Props): ReactElement {
         ) : (
           <Camera aria-hidden size={24} color={ink} />
         )}
-        <Text variant={alone ? 'strong' : 'label'} tone="gold" style={styles.words}>
+        <Text variant={isFullWidth ? 'strong' : 'label'} tone="gold" style={styles.text}>
           {label}
         </Text>
-        {alone && (
-          <Text variant="caption" soft style={styles.words}>
+        {isFullWidth && (
+          <Text variant="caption" soft style={styles.text}>
             {t('editor.files.kinds')}
           </Text>
         )}
@@ -82,6 +82,6 @@ const useStyles = themedStyles((palette) => ({
     borderStyle: 'dashed',
     borderColor: palette.outline,
   },
-  alone: { width: '100%' },
-  words: { textAlign: 'center' },
+  fullWidth: { width: '100%' },
+  text: { textAlign: 'center' },
 }));

@@ -48,7 +48,7 @@ export function Editor({ start, request }: Props): ReactElement {
   const showRequest = useShowRequest(start.id);
   const saved = useSavedState(start.id);
   const [heading] = useState<'draft' | 'new'>(request ? 'draft' : 'new');
-  const scroll = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollView>(null);
 
   const sentBack = request?.status === 'changes_requested' ? request : undefined;
   const schema = createRequestFormSchema({ organization, today, previous: sentBack }, deviceLocale);
@@ -62,7 +62,7 @@ export function Editor({ start, request }: Props): ReactElement {
 
   async function submitOrShowErrors(): Promise<void> {
     await submit();
-    if (form.getFieldState('attachmentIds').invalid) scroll.current?.scrollTo({ y: 0 });
+    if (form.getFieldState('attachmentIds').invalid) scrollRef.current?.scrollTo({ y: 0 });
   }
 
   async function saveAndLeave(): Promise<void> {
@@ -82,7 +82,7 @@ export function Editor({ start, request }: Props): ReactElement {
       }
       subtitle={request ? t(`editor.saved.${saved}`) : t('editor.savesAsYouType')}
       onBack={goBack}
-      scrollRef={scroll}
+      scrollRef={scrollRef}
       aside={viewableFiles.length > 0 && <FilePane files={viewableFiles} />}
       actions={
         request?.status === 'draft' && (

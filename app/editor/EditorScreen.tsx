@@ -24,7 +24,7 @@ import { Editor } from './Editor';
 import type { EditorParams } from './use-camera-launch';
 import { useShowRequest } from './use-show-request';
 
-/** Works out what there is to edit under this id: nothing yet, a draft, or a request sent back. */
+/** Resolves `requestId` to a blank form, a draft or a request in `changes_requested`. */
 export function EditorScreen({ route }: StaticScreenProps<EditorParams>): ReactElement {
   const { requestId } = route.params;
   const { t } = useTranslation();
@@ -37,14 +37,14 @@ export function EditorScreen({ route }: StaticScreenProps<EditorParams>): ReactE
   const startsBlank = useStartsBlank(requestId, request);
   useFollowMove(requestId);
 
-  // With work still on the device, the editor stays until that has moved to a draft of its own.
-  const closed = !!request && !mayEdit(member, request) && !(local && isUnsynced(local));
+  // With unsynced edits, the editor stays open until the sync forks them into a new draft.
+  const isReadOnly = !!request && !mayEdit(member, request) && !(local && isUnsynced(local));
   const showRequest = useEffectEvent(useShowRequest(requestId));
   useEffect(() => {
-    if (closed) showRequest();
-  }, [closed]);
+    if (isReadOnly) showRequest();
+  }, [isReadOnly]);
 
-  if (request && !closed)
+  if (request && !isReadOnly)
     return <Editor start={local ?? createStartFromRequest(request)} request={request} />;
   if (startsBlank && !local)
     return <Editor start={createBlankStart(requestId, member, organization)} />;

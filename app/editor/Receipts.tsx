@@ -47,13 +47,13 @@ export function Receipts({ start, form, files, attach }: Props): ReactElement {
   const problems = [...(attach.errorMessages ?? []), ...failures];
 
   async function confirmAndRemoveFile({ id, fileName }: ListedFile): Promise<void> {
-    const agreed = await confirm({
+    const isConfirmed = await confirm({
       title: t('editor.removeFile.title'),
       message: t('editor.removeFile.message', { name: fileName }),
       action: t('editor.removeFile.action'),
       destructive: true,
     });
-    if (agreed) await removeFile(start, id);
+    if (isConfirmed) await removeFile(start, id);
   }
 
   return (
@@ -72,7 +72,7 @@ export function Receipts({ start, form, files, attach }: Props): ReactElement {
           {files.length < MAX_ATTACHMENTS && (
             <AddTile
               label={t(`editor.files.add.${type}`)}
-              alone={files.length === 0}
+              isFullWidth={files.length === 0}
               busy={attach.busy}
               onChoose={attach.pickFiles}
             />

@@ -17,7 +17,7 @@ export type DraftSchema = z.ZodType<RequestFields, RequestForm>;
 export function useDraftForm(start: Start, schema: DraftSchema): DraftForm {
   const form = useCheckedForm(schema, start.form);
 
-  const save = useEffectEvent((values: RequestForm, name?: string) => {
+  const saveField = useEffectEvent((values: RequestForm, name?: string) => {
     const field = listChangedFields(values, latestOf(start).form).find(
       (changed) => changed === name,
     );
@@ -27,7 +27,7 @@ export function useDraftForm(start: Start, schema: DraftSchema): DraftForm {
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values, name }) => save(values, name),
+        callback: ({ values, name }) => saveField(values, name),
       }),
     [form],
   );

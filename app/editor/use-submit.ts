@@ -38,8 +38,8 @@ export function useSubmit({ start, form, schema, sentBack }: Options): Submit {
   const navigation = useNavigation();
   const online = useOnline();
   const showRequest = useShowRequest(start.id);
-  const first = useCommand('submit');
-  const again = useCommand('resubmit');
+  const submitCommand = useCommand('submit');
+  const resubmitCommand = useCommand('resubmit');
   const [busy, setBusy] = useState(false);
 
   useEffect(() => {
@@ -54,16 +54,16 @@ export function useSubmit({ start, form, schema, sentBack }: Options): Submit {
     if (draft.id !== start.id) return;
     const fields = parseOrRefuse(schema, draft.form);
 
-    if (sentBack) await again.run({ ...seenOf(sentBack), fields });
-    else await first.run({ requestId: start.id, fields });
+    if (sentBack) await resubmitCommand.run({ ...seenOf(sentBack), fields });
+    else await submitCommand.run({ requestId: start.id, fields });
     toast(t('editor.submitted'));
     showRequest();
     // An edit made during the command is kept, and the next sync forks it into a new draft.
     if (latestOf(draft).form === draft.form) void forgetDraft(draft);
   }
 
-  /** The person may have left the editor while the files went up. */
-  function tellIfGone(error: unknown): never {
+  /** Shows a toast if the user left the editor during the uploads, then rethrows `error`. */
+  function reportErrorIfUnfocused(error: unknown): never {
     if (!navigation.isFocused() && heldDraft(start.id)) toast(t('editor.notSubmitted'), 'red');
     throw error;
   }
@@ -72,7 +72,7 @@ export function useSubmit({ start, form, schema, sentBack }: Options): Submit {
     Keyboard.dismiss();
     setBusy(true);
     await waitForAttachments();
-    await submitForm(form, () => sendRequest().catch(tellIfGone));
+    await submitForm(form, () => sendRequest().catch(reportErrorIfUnfocused));
     setBusy(false);
 
     if (!online) form.setError('root', { message: problemText({ reason: 'offline' }) });

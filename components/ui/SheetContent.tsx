@@ -44,7 +44,7 @@ export function SheetContent({ title, subtitle, onClose, children }: Props): Rea
       <GestureHandlerRootView>
         <Scrim onPress={onClose} />
         {/* Takes the initial focus on the web: focusing a control mid-slide scrolls the sheet. */}
-        <View tabIndex={-1} style={styles.lane}>
+        <View tabIndex={-1} style={styles.container}>
           <BottomSheet
             ref={sheet}
             enablePanDownToClose
@@ -60,7 +60,7 @@ export function SheetContent({ title, subtitle, onClose, children }: Props): Rea
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View style={[styles.content, { paddingBottom: bottom + space.lg }]}>
                 <Row>
-                  <View style={styles.words}>
+                  <View style={styles.titles}>
                     <Text role="heading" aria-level={2} variant="headline">
                       {title}
                     </Text>
@@ -93,7 +93,7 @@ function Handle(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  lane: { ...column, flex: 1, maxWidth: 560, pointerEvents: 'box-none' },
+  container: { ...column, flex: 1, maxWidth: 560, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
@@ -108,5 +108,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.outline,
   },
   content: { gap: space.md, paddingHorizontal: space.lg },
-  words: { flex: 1 },
+  titles: { flex: 1 },
 }));

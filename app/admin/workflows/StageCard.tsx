@@ -34,7 +34,7 @@ export function StageCard({ stage, position, total, onMove, onEdit }: Props): Re
   const { currency } = useOrganization();
   const { name, approverMode, approverIds, minAmountMinor } = stage;
   const named = useMembersById(approverIds).data ?? [];
-  const gone = named.filter(({ active }) => !active);
+  const inactiveApprovers = named.filter(({ active }) => !active);
 
   const members =
     named.length === 1
@@ -74,10 +74,13 @@ export function StageCard({ stage, position, total, onMove, onEdit }: Props): Re
         </Row>
       </Row>
       <PromotionNotice named={named} />
-      {gone.length > 0 && (
+      {inactiveApprovers.length > 0 && (
         <Notice
           tone="orange"
-          message={t('admin.stage.gone', { count: gone.length, names: formatNames(gone) })}
+          message={t('admin.stage.gone', {
+            count: inactiveApprovers.length,
+            names: formatNames(inactiveApprovers),
+          })}
         />
       )}
     </Card>

@@ -16,14 +16,14 @@ interface Props {
   submitter: Member | null;
 }
 
-/** Why a request has halted, and what can still be done about it. */
+/** The reviewer's comment on a rejection or change request, and the actions that remain. */
 export function StatusNotes({ request, events, submitter }: Props): ReactElement {
   const { t } = useTranslation();
   const member = useMember();
   const now = useNow();
   const { status, submitterName: name } = request;
   const { actorName, comment } = events.findLast(({ action }) => action === status) ?? {};
-  const submitterGone = submitter?.active === false;
+  const isSubmitterInactive = submitter?.active === false;
 
   return (
     <>
@@ -35,10 +35,10 @@ export function StatusNotes({ request, events, submitter }: Props): ReactElement
         />
       ) : null}
       {mayEdit(member, request) && <Notice message={t('requests.detail.howToWithdraw')} />}
-      {submitterGone && status === 'changes_requested' && (
+      {isSubmitterInactive && status === 'changes_requested' && (
         <Notice message={t('requests.detail.abandoned', { name })} />
       )}
-      {submitterGone && canReviewRequest(member, request, now) && (
+      {isSubmitterInactive && canReviewRequest(member, request, now) && (
         <Notice message={t('problems.submitterGone')} />
       )}
     </>

@@ -30,7 +30,7 @@ import { SummaryCard } from './SummaryCard';
 import { Timeline } from './Timeline';
 import { useActions } from './use-actions';
 import { useDirectCommands } from './use-direct-commands';
-import { useOvertaken } from './use-overtaken';
+import { useIsReviewStale } from './use-is-review-stale';
 
 interface Props {
   request: SubmittedRequest;
@@ -57,7 +57,7 @@ export function SubmittedDetail({ request, onBack, onReviewed }: Props): ReactEl
   }
 
   const { buttons, menuItems } = useActions(request, { submitter, commands, openDialog });
-  const isStale = useOvertaken(request, events) && !dialog;
+  const isStale = useIsReviewStale(request, events) && !dialog;
   const errorMessage = isStale ? t('problems.alreadyUpdated') : commands.errorMessage;
 
   const footer = (errorMessage !== null || buttons.length > 0) && (
