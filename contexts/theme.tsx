@@ -7,7 +7,7 @@ import { configureFonts, PaperProvider, useTheme, type MD3Theme } from 'react-na
 import { palettes, type Palette, type Scheme } from '@/constants/palette';
 import { setPlatformScheme } from '@/lib/platform-scheme';
 
-export type ThemeMode = Scheme | 'system';
+type ThemeMode = Scheme | 'system';
 
 const PaletteContext = createContext(palettes.light);
 

@@ -10,12 +10,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CommentBubble } from '@/components/requests/CommentBubble';
 import { dotted } from '@/components/requests/wording';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { radius, space } from '@/constants/layout';
+import { space } from '@/constants/layout';
 import type { Tone } from '@/constants/palette';
 import { themedStyles } from '@/contexts/theme';
 import type { ActivityEntry, ActivityKind } from '@/domain/activity/activity';
@@ -76,9 +77,11 @@ export function ActivityCard({ entry, now, isUnread, isSelected, onPress }: Prop
         )}
         {comment !== null && (
           <View style={styles.comment}>
-            <Text variant="caption" numberOfLines={3}>
-              {comment}
-            </Text>
+            <CommentBubble>
+              <Text variant="caption" numberOfLines={3}>
+                {comment}
+              </Text>
+            </CommentBubble>
           </View>
         )}
       </View>
@@ -91,14 +94,5 @@ const useStyles = themedStyles((palette) => ({
   content: { flex: 1 },
   kind: { flex: 1 },
   dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: palette.tones.gold.ink },
-  comment: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    marginTop: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.field,
-    borderTopLeftRadius: space.xs,
-    backgroundColor: palette.tones.grey.tint,
-  },
+  comment: { marginTop: space.sm },
 }));

@@ -1,6 +1,6 @@
 import { addDays, type Day, dayAt, type Instant } from '@/domain/days';
 
-export type DayGroup = 'today' | 'yesterday' | 'earlier';
+type DayGroup = 'today' | 'yesterday' | 'earlier';
 
 export interface GroupedEntry<Entry> {
   entry: Entry;

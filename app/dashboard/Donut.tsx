@@ -12,7 +12,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 const GAP = 2;
 const SHORTEST_ARC = 2;
 
-export interface Slice {
+interface Slice {
   key: string;
   count: number;
   color: string;

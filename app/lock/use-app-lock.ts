@@ -8,7 +8,7 @@ import { useSession } from '@/lib/stores/session';
 // On Android the camera and the file picker move the app to the background.
 const BACKGROUND_TIMEOUT_MS = MINUTE_MS;
 
-export interface AppLockState {
+interface AppLockState {
   isLocked: boolean;
   /** True while locked, in the app switcher, and until the lock setting is hydrated. */
   isContentHidden: boolean;

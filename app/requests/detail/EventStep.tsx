@@ -11,12 +11,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { FileStrip } from '@/components/files/FileStrip';
+import { CommentBubble } from '@/components/requests/CommentBubble';
 import { Text } from '@/components/ui/Text';
-import { radius, space } from '@/constants/layout';
-import { themedStyles } from '@/contexts/theme';
 import type { Action, LogEvent, SealedFile } from '@/domain/requests/log';
 import { useOrganization } from '@/lib/stores/session';
 
@@ -50,7 +48,6 @@ interface Props {
 
 export function EventStep({ event, events, continues }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { title, caption, details } = formatEvent(event, events, useOrganization());
   const removedFiles = listRemovedFiles(event, events);
 
@@ -63,9 +60,9 @@ export function EventStep({ event, events, continues }: Props): ReactElement {
     >
       {details.length > 0 && <Text variant="caption">{details.join('\n')}</Text>}
       {event.comment !== null && (
-        <View style={styles.comment}>
+        <CommentBubble>
           <Text selectable>{event.comment}</Text>
-        </View>
+        </CommentBubble>
       )}
       {removedFiles.length > 0 && (
         <>
@@ -82,15 +79,3 @@ function listRemovedFiles({ snapshot, sequence }: LogEvent, events: LogEvent[]):
   const next = events.find((other) => other.snapshot && other.sequence > sequence);
   return snapshot && next?.snapshot ? listExclusiveFiles(snapshot, next.snapshot) : [];
 }
-
-const useStyles = themedStyles((palette) => ({
-  comment: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.field,
-    borderTopLeftRadius: space.xs,
-    backgroundColor: palette.tones.grey.tint,
-  },
-}));

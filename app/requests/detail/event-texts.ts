@@ -11,7 +11,7 @@ import { FIELD_NAMES, formatFields } from './field-texts';
 
 const PAYOUT_DETAIL_NAMES = ['paidOn', 'method', 'reference'] as const;
 
-export interface EventText {
+interface EventText {
   title: string;
   /** The actor and the time. */
   caption: string;
