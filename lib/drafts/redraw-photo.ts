@@ -1,16 +1,20 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import { keptPhotoSize } from '@/domain/files/photo-size';
 
 import type { Encoding } from './prepare-file';
 
 export async function redrawPhoto(uri: string, { type, quality }: Encoding): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  const upright = await context.renderAsync();
-  const shrunk = await context.resize(keptPhotoSize(upright)).renderAsync();
   const format = type === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const saved = await shrunk.saveAsync({ format, compress: quality });
-  // Left to the garbage collector, ten photos' pixels could exhaust a small phone's memory.
-  for (const pixels of [context, upright, shrunk]) pixels.release();
-  return saved.uri;
+  const context = ImageManipulator.manipulate(uri);
+  let original: ImageRef | undefined;
+  let resized: ImageRef | undefined;
+  try {
+    original = await context.renderAsync();
+    resized = await context.resize(keptPhotoSize(original)).renderAsync();
+    return (await resized.saveAsync({ format, compress: quality })).uri;
+  } finally {
+    // Ten photos' native bitmaps can exhaust a phone's memory before garbage collection runs.
+    for (const nativeObject of [context, original, resized]) nativeObject?.release();
+  }
 }
