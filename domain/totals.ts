@@ -77,14 +77,14 @@ export function getNetPaidMinor(tallies: Tallies | undefined): number {
   );
 }
 
-/** Sums entries, leaving out whatever comes to nothing. */
+/** Sums `entries` by bucket and key. Omits tallies whose `count` and `sum` are both 0. */
 export function sumEntries(entries: Entry[]): Totals {
   const totals: Totals = {};
   for (const { bucket, key, count, sum } of entries) {
     const tallies = (totals[bucket] ??= {});
-    const soFar = tallyOf(tallies, key);
-    if (soFar.count === -count && soFar.sum === -sum) delete tallies[key];
-    else tallies[key] = { count: soFar.count + count, sum: soFar.sum + sum };
+    const subtotal = tallyOf(tallies, key);
+    if (subtotal.count === -count && subtotal.sum === -sum) delete tallies[key];
+    else tallies[key] = { count: subtotal.count + count, sum: subtotal.sum + sum };
     if (Object.keys(tallies).length === 0) delete totals[bucket];
   }
   return totals;

@@ -71,6 +71,6 @@ export function checkRedeemable(
   if (state !== 'open') refuse(REASON_BY_STATE[state], { field: 'code' });
   if (!previousMembership) return;
   if (previousMembership.leftAt === null) refuse('deactivated');
-  // A previousMembership member may have read any code created before `leftAt`.
+  // A former member may have read any code created before `leftAt`.
   if (invite.createdAt <= previousMembership.leftAt) refuse('inviteLapsed', { field: 'code' });
 }

@@ -17,7 +17,7 @@ const claim = {
 };
 const advance = { type: 'advance', neededBy: '2026-03-01', attachmentIds: [] };
 
-function reasons(changes, context) {
+function listReasons(changes, context) {
   const fields = fieldsSchema.parse({ ...claim, ...changes });
   return listFieldProblems(fields, { organization, today: '2026-03-01', ...context }).map(
     ({ field, reason }) => `${field}: ${reason}`,
@@ -41,24 +41,24 @@ test.each([
   [{ attachmentIds: [] }, ['attachmentIds: receiptMissing']],
   [{ attachmentIds: [...'abcdefghijk'] }, ['attachmentIds: tooManyFiles']],
 ])('field rule %#', (changes, expected) => {
-  expect(reasons(changes)).toEqual(expected);
+  expect(listReasons(changes)).toEqual(expected);
 });
 
 test('today is accepted at 00:30 in Kolkata and at 22:00 in Los Angeles', () => {
-  expect(reasons({}, { today: dayAt(Date.parse('2026-03-01T00:30+05:30'), 330) })).toEqual([]);
-  expect(reasons(advance, { today: dayAt(Date.parse('2026-03-01T22:00-08:00'), -480) })).toEqual(
-    [],
-  );
+  expect(listReasons({}, { today: dayAt(Date.parse('2026-03-01T00:30+05:30'), 330) })).toEqual([]);
+  expect(
+    listReasons(advance, { today: dayAt(Date.parse('2026-03-01T22:00-08:00'), -480) }),
+  ).toEqual([]);
 });
 
 test('a resubmit keeps its type, and may keep a date or category that has since lapsed', () => {
   const lapsed = { ...advance, neededBy: '2026-02-20', category: 'fax' };
   const previous = { ...claim, ...lapsed, stages: [], stageIndex: 0 };
-  expect(reasons(lapsed, { previous })).toEqual([]);
-  expect(reasons({ ...lapsed, neededBy: '2026-02-21' }, { previous })).toEqual([
+  expect(listReasons(lapsed, { previous })).toEqual([]);
+  expect(listReasons({ ...lapsed, neededBy: '2026-02-21' }, { previous })).toEqual([
     'neededBy: dateInPast',
   ]);
-  expect(reasons({}, { previous })).toEqual(['type: typeFixed']);
+  expect(listReasons({}, { previous })).toEqual(['type: typeFixed']);
 });
 
 test('an empty form shows all its problems together', () => {

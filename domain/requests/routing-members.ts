@@ -5,7 +5,7 @@ import type { Member, Role } from '../organization/member';
 import { MAX_STAGE_APPROVERS } from '../organization/workflow';
 import {
   FALLBACK_ROLES,
-  namedApproverIds,
+  listNamedApproverIds,
   resolveApprovers,
   type RoutableRequest,
 } from './routing';
@@ -30,7 +30,7 @@ export async function loadRoutingMembers(
   }
 
   if (currentStage(request).approverMode === 'manager') await loadMissing([request.submitterId]);
-  await loadMissing([...namedApproverIds(request, members), ...request.currentApproverIds]);
+  await loadMissing([...listNamedApproverIds(request, members), ...request.currentApproverIds]);
 
   const isReroute = request.currentApproverIds.length > 0;
   for (const role of FALLBACK_ROLES) {

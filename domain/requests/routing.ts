@@ -20,37 +20,38 @@ export type RoutableRequest = Pick<
 
 // `members` need not be the whole organization: those who could matter are enough.
 
-/** Whom the current stage's rule names, whether or not they can review. */
-export function namedApproverIds(request: RoutableRequest, members: Member[]): string[] {
+/** Returns the ids that the current stage's rule selects, including ineligible members. */
+export function listNamedApproverIds(request: RoutableRequest, members: Member[]): string[] {
   const { approverMode, approverIds } = currentStage(request);
   if (approverMode === 'members') return approverIds;
   const managerId = members.find(({ id }) => id === request.submitterId)?.managerId;
   return managerId ? [managerId] : [];
 }
 
-function eligibleIds(ids: string[], request: RoutableRequest, members: Member[]): string[] {
+function filterEligibleIds(ids: string[], request: RoutableRequest, members: Member[]): string[] {
   return unique(ids).filter((id) =>
     members.some((member) => member.id === id && isEligible(member, request)),
   );
 }
 
-function lostAnApprover(request: RoutableRequest, members: Member[]): boolean {
+function hasIneligibleApprover(request: RoutableRequest, members: Member[]): boolean {
   const { currentApproverIds } = request;
-  return eligibleIds(currentApproverIds, request, members).length < currentApproverIds.length;
+  return filterEligibleIds(currentApproverIds, request, members).length < currentApproverIds.length;
 }
 
-/** Who can act at the current stage, by its frozen rule and today's members. */
+/** Returns the current stage's eligible approver ids, or else those of `FALLBACK_ROLES`. */
 export function resolveApprovers(request: RoutableRequest, members: Member[]): string[] {
-  const named = eligibleIds(namedApproverIds(request, members), request, members);
+  const namedIds = filterEligibleIds(listNamedApproverIds(request, members), request, members);
   const [admins = [], finance = []] = FALLBACK_ROLES.map((role) => {
-    const holders = members.filter((member) => holds(member, role)).map(({ id }) => id);
-    return eligibleIds(holders.sort(), request, members).slice(0, MAX_STAGE_APPROVERS);
+    const holderIds = members.filter((member) => holds(member, role)).map(({ id }) => id);
+    return filterEligibleIds(holderIds.sort(), request, members).slice(0, MAX_STAGE_APPROVERS);
   });
 
-  // One of several approvers who goes is replaced by the admins, and the others stay.
-  const shortHanded =
-    currentStage(request).approverMode === 'members' && lostAnApprover(request, members);
-  const approverIds = named.length > 0 && !shortHanded ? named : unique([...named, ...admins]);
+  // If one of several approvers becomes ineligible, the admins are added to the remaining ones.
+  const needsReplacement =
+    currentStage(request).approverMode === 'members' && hasIneligibleApprover(request, members);
+  const approverIds =
+    namedIds.length > 0 && !needsReplacement ? namedIds : unique([...namedIds, ...admins]);
   return approverIds.length > 0 ? approverIds : finance;
 }
 
@@ -84,7 +85,7 @@ export function rerouteRequest(
   const keepsApprovers =
     stage.approverMode === 'members' &&
     request.currentApproverIds.length > 0 &&
-    !lostAnApprover(request, members);
+    !hasIneligibleApprover(request, members);
   const approverIds = keepsApprovers
     ? request.currentApproverIds
     : resolveApprovers(request, members);

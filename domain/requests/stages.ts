@@ -26,16 +26,16 @@ const ADMIN_REVIEW: StageRule = {
   minAmountMinor: null,
 };
 
-/** A new request's own copy of the workflow, and where it starts. */
+/** Copies `rules` for a new request. `stageIndex` is the first that applies to `amountMinor`. */
 export function startStages(rules: StageRule[], amountMinor: number): Staged {
-  const first = rules.findIndex((rule) => appliesTo(rule, amountMinor));
-  const stages = (first === -1 ? [ADMIN_REVIEW, ...rules] : rules).map((rule, index) => ({
+  const firstIndex = rules.findIndex((rule) => appliesTo(rule, amountMinor));
+  const stages = (firstIndex === -1 ? [ADMIN_REVIEW, ...rules] : rules).map((rule, index) => ({
     ...rule,
     index,
     approvedMinor: null,
     approvedByName: null,
   }));
-  return { stages, stageIndex: Math.max(first, 0), amountMinor };
+  return { stages, stageIndex: Math.max(firstIndex, 0), amountMinor };
 }
 
 export function currentStage({ stages, stageIndex }: Staged): RequestStage {

@@ -75,7 +75,7 @@ export function buildQuery<Row extends object>(
   );
 }
 
-/** With a null `id` it listens to nothing. */
+/** Starts no listener if `id` is null. */
 export function useLiveDocument<Document extends object>(
   path: Path<Document>,
   id: string | null,
@@ -87,7 +87,7 @@ export function useLiveDocument<Document extends object>(
   );
 }
 
-/** For a list that is short by nature. With a null `spec` it listens to nothing. */
+/** Does not paginate, so `spec` must match few rows. Starts no listener if `spec` is null. */
 export function useLiveList<Row extends object>(
   spec: ListSpec<Row> | null,
   options?: LiveOptions,

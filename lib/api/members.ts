@@ -90,19 +90,19 @@ function atLeast(count: number, { data }: Live<Member[]>): boolean | undefined {
   return data && data.length >= count;
 }
 
-/** Counts, on the server and when asked, the requests that wait on a member. */
+/** Returns a function that counts the pending requests with `id` in `currentApproverIds`. */
 export function useApprovalCounter({ orgId, id }: Member): () => Promise<number> {
   const firestore = useFirestore();
   return async () => {
     if (!onlineManager.isOnline()) refuse('offline');
-    const waiting = buildQuery(firestore, {
+    const pendingQuery = buildQuery(firestore, {
       path: paths.requests<SubmittedRequest>(orgId),
       where: [
         ['status', '==', 'pending'],
         ['currentApproverIds', 'array-contains', id],
       ],
     });
-    const counted = await getCountFromServer(waiting).catch(() => refuse('unreachable'));
-    return counted.data().count;
+    const snapshot = await getCountFromServer(pendingQuery).catch(() => refuse('unreachable'));
+    return snapshot.data().count;
   };
 }

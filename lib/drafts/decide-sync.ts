@@ -23,7 +23,7 @@ export function decideSync(local: LocalDraft, server: StoredRequest | null): Syn
   }
   // A delete never takes work with it that the person has not seen.
   if (local.deleted) return 'drop';
-  if (server ? addsTo(local, server) : isUnsynced(local)) return 'keepBoth';
+  if (server ? hasLocalChanges(local, server) : isUnsynced(local)) return 'keepBoth';
   return server?.status === 'draft' ? 'pull' : 'drop';
 }
 
@@ -32,7 +32,7 @@ function buildsOn(local: LocalDraft, server: StoredRequest | null): boolean {
   return server?.status === 'draft' && local.pushes.includes(server.updatedAt);
 }
 
-function addsTo(local: LocalDraft, server: StoredRequest): boolean {
+function hasLocalChanges(local: LocalDraft, server: StoredRequest): boolean {
   if (waitingFiles(local).some(({ id }) => !server.attachmentIds.includes(id))) return true;
   return local.edited && serializeContent(createDraftDocument(local)) !== serializeContent(server);
 }

@@ -82,7 +82,7 @@ export function applyChanges(draft: LocalDraft, changes: Partial<RequestForm>): 
   return { ...changed, form: applySuggestions(createSuggestionInput(changed)) };
 }
 
-/** Answers whether the device stored the result. */
+/** Returns false if the write to device storage fails. */
 export function editDraft(start: Start, changes: Partial<RequestForm>): Promise<boolean> {
   return storeDraft(applyChanges(latestOf(start), changes));
 }
@@ -101,7 +101,7 @@ export function removeFile(start: Start, fileId: string): Promise<void> {
   return storeWithout([fileId], applyChanges(draft, { attachmentIds }));
 }
 
-/** Goes back to the request as it was sent back. */
+/** Resets the local draft to the fields of `request`, and removes the files added locally. */
 export function discardEdits(request: StoredRequest): Promise<void> {
   const start = createStartFromRequest(request);
   const draft = applyChanges(latestOf(start), start.form);

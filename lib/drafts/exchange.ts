@@ -22,10 +22,10 @@ interface Outcome {
 const ATTEMPTS = { maxAttempts: 2 };
 
 /**
- * Compares the two versions and, if that is the step, pushes. It takes a transaction, because
- * Firestore's own offline queue would write over whatever another device had saved.
+ * Runs `decideSync`, and writes the draft if the step is `push`. Uses a transaction, because
+ * Firestore's offline write queue would overwrite another device's changes.
  */
-export async function exchange(sync: Sync): Promise<Outcome> {
+export async function reconcileDraft(sync: Sync): Promise<Outcome> {
   const firestore = getFirestore(sync.services.app);
   const ref = docAt(firestore, paths.requests(current(sync).orgId), sync.id);
   try {
@@ -58,7 +58,7 @@ async function isIdTaken(sync: Sync, error: unknown): Promise<boolean> {
   const denied = (error as FirestoreError).code === 'permission-denied';
   if (!denied || baseRevision > 0 || movedBecause) return false;
 
-  // If a free id is refused as well, it is the person who is shut out.
+  // If the unused `spareId` is also denied, the user has lost access to the organization.
   const firestore = getFirestore(sync.services.app);
   const spare = docAt(firestore, paths.requests(orgId), spareId);
   return runTransaction(firestore, async (tx) => !(await tx.get(spare)).exists(), ATTEMPTS);

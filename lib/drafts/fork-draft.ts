@@ -27,7 +27,7 @@ export async function forkDraft(sync: Sync, server: StoredRequest | null): Promi
     ...local,
     id: local.spareId,
     spareId: newId(),
-    movedBecause: causeOf(server),
+    movedBecause: getForkCause(server),
     form: { ...local.form, attachmentIds: files.map(({ id }) => id) },
     // The copies have no readings yet, which would reset the suggested fields.
     untouchedDefaults: copies.length > 0 ? {} : local.untouchedDefaults,
@@ -42,7 +42,7 @@ export async function forkDraft(sync: Sync, server: StoredRequest | null): Promi
   toast(t('editor.moved.notice'), 'orange');
 }
 
-function causeOf(server: StoredRequest | null): Overtaken {
+function getForkCause(server: StoredRequest | null): Overtaken {
   if (!server) return 'deleted';
   return server.status === 'draft' ? 'edited' : 'submitted';
 }

@@ -2,8 +2,8 @@ import type { StoredRequest } from '@/domain/requests/request';
 
 import { createDraftDocument, type LocalDraft } from './local-draft';
 
-/** A request as this device knows it. Once submitted, only the server's version counts. */
-export function withLocal<Server extends StoredRequest | null | undefined>(
+/** Returns `local` as a request, or null if it is deleted. A submitted `server` takes precedence. */
+export function applyLocalDraft<Server extends StoredRequest | null | undefined>(
   server: Server,
   local: LocalDraft | undefined,
 ): Server | StoredRequest | null {
@@ -19,8 +19,8 @@ export function mergeDrafts(
   const listed = new Set(rows.map(({ id }) => id));
   const unlisted = Object.values(drafts).filter(({ id }) => !listed.has(id));
   return [
-    ...rows.map((row) => withLocal(row, drafts[row.id])),
-    ...unlisted.map((local) => withLocal(null, local)),
+    ...rows.map((row) => applyLocalDraft(row, drafts[row.id])),
+    ...unlisted.map((local) => applyLocalDraft(null, local)),
   ]
     .filter((row) => row !== null)
     .sort((left, right) => right.updatedAt - left.updatedAt);

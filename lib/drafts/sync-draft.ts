@@ -7,7 +7,7 @@ import { pickValues } from '@/domain/requests/suggestions';
 import { sendCommand } from '../api/commands';
 import { newId } from '../new-id';
 import { toast } from '../stores/toast';
-import { exchange } from './exchange';
+import { reconcileDraft } from './exchange';
 import { forgetDraft } from './forget-drafts';
 import { forkDraft } from './fork-draft';
 import type { LocalDraft } from './local-draft';
@@ -16,9 +16,9 @@ import { syncFiles } from './sync-files';
 
 /** Synchronizes one draft with the server. Idempotent, so it can be rerun after an interruption. */
 export async function syncDraft(sync: Sync): Promise<void> {
-  const { step, local, server } = await exchange(sync);
-  const editedMeanwhile = current(sync).updatedAt !== local.updatedAt;
-  if (editedMeanwhile && (step === 'pull' || step === 'drop')) return syncDraft(sync);
+  const { step, local, server } = await reconcileDraft(sync);
+  const wasEditedDuringSync = current(sync).updatedAt !== local.updatedAt;
+  if (wasEditedDuringSync && (step === 'pull' || step === 'drop')) return syncDraft(sync);
 
   switch (step) {
     case 'keep':
@@ -26,7 +26,7 @@ export async function syncDraft(sync: Sync): Promise<void> {
     case 'push':
       await amend(sync, () => ({
         baseRevision: (server?.revision ?? 0) + 1,
-        edited: editedMeanwhile,
+        edited: wasEditedDuringSync,
         pushes: [],
       }));
       return syncFiles(sync);

@@ -6,7 +6,7 @@ import { useRequest } from '../api/request';
 import { useOnline } from '../hooks/use-online';
 import { useDrafts } from '../stores/drafts';
 import { createSuggestionInput, isUnsynced, listUnreadFiles, type LocalDraft } from './local-draft';
-import { mergeDrafts, withLocal } from './merge-drafts';
+import { mergeDrafts, applyLocalDraft } from './merge-drafts';
 
 export type SavedState = 'saving' | 'onDevice' | 'synced' | 'syncFailed' | 'saveFailed';
 
@@ -29,7 +29,7 @@ export function useRequestOrDraft(requestId: string): Live<StoredRequest | null>
   const live = useRequest(requestId);
   const local = useLocalDraft(requestId);
   const opened = useDrafts(({ owner }) => owner !== null);
-  return { ...live, data: opened ? withLocal(live.data, local) : undefined };
+  return { ...live, data: opened ? applyLocalDraft(live.data, local) : undefined };
 }
 
 export function useSavedState(requestId: string): SavedState {

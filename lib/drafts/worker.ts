@@ -23,20 +23,20 @@ export interface Worker {
   stop(): void;
 }
 
-/** Looks after one draft, so that a slow upload in one never holds up another. */
+/** Syncs one draft. Each has its own worker, so a slow upload does not block other drafts. */
 export function startWorker(services: Services, { id, orgId }: LocalDraft): Worker {
-  const life = new AbortController();
-  let lastInLine = Promise.resolve();
+  const controller = new AbortController();
+  let queue = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function run(): Promise<void> {
-    const outcome = lastInLine.then(() => syncDraft({ id, services, signal: life.signal }));
-    lastInLine = outcome.then(() => setEntry('syncProblems', id), noteFailure);
-    return outcome;
+    const result = queue.then(() => syncDraft({ id, services, signal: controller.signal }));
+    queue = result.then(() => setEntry('syncProblems', id), handleFailure);
+    return result;
   }
 
-  function noteFailure(error: unknown): void {
-    if (life.signal.aborted) return;
+  function handleFailure(error: unknown): void {
+    if (controller.signal.aborted) return;
     setEntry('syncProblems', id, problemsIn(error)[0]);
     wake(RETRY_MS);
   }
@@ -51,7 +51,7 @@ export function startWorker(services: Services, { id, orgId }: LocalDraft): Work
   const stopListening = listenToDocument(
     docAt(getFirestore(services.app), paths.requests(orgId), id),
     {
-      onError: noteFailure,
+      onError: handleFailure,
       onData: (server) => {
         const local = heldDraft(id);
         const step = local ? decideSync(local, server) : 'keep';
@@ -62,7 +62,7 @@ export function startWorker(services: Services, { id, orgId }: LocalDraft): Work
   );
 
   function stop(): void {
-    life.abort();
+    controller.abort();
     clearTimeout(timer);
     stopListening();
     setEntry('syncProblems', id);

@@ -14,14 +14,17 @@ export function auditOrganization(orgId: string): Promise<Audit> {
   return asOfNow(orgId, async (tx) => {
     const differences: Difference[] = [];
     let requestCount = 0;
-    let counted: Totals = {};
+    let expectedTotals: Totals = {};
     for await (const dossiers of dossierPages(orgId, tx)) {
       requestCount += dossiers.length;
       differences.push(...dossiers.flatMap(auditRequest));
-      counted = sumTotals(counted, recountTotals(dossiers.map(({ request }) => request)));
+      expectedTotals = sumTotals(
+        expectedTotals,
+        recountTotals(dossiers.map(({ request }) => request)),
+      );
     }
-    const inTotals = auditTotals(await storedTotals(orgId, tx), counted);
-    return { requestCount, differences: [...differences, ...inTotals] };
+    const totalsDifferences = auditTotals(await storedTotals(orgId, tx), expectedTotals);
+    return { requestCount, differences: [...differences, ...totalsDifferences] };
   });
 }
 

@@ -20,12 +20,12 @@ let lastInLine: Promise<unknown> = Promise.resolve();
  * instance's peak memory is that of one photo however many arrive together.
  */
 export function prepareFile(bytes: Buffer, mimeType: FileType): Promise<PreparedFile> {
-  const prepared = lastInLine.then(() => prepare(bytes, mimeType));
+  const prepared = lastInLine.then(() => processFile(bytes, mimeType));
   lastInLine = Promise.allSettled([prepared]);
   return prepared;
 }
 
-async function prepare(bytes: Buffer, mimeType: FileType): Promise<PreparedFile> {
+async function processFile(bytes: Buffer, mimeType: FileType): Promise<PreparedFile> {
   if (mimeType === 'application/pdf') {
     await readPdf(bytes, (pdf) => pdf.getPage(pdf.numPages));
     return { mimeType, full: bytes };

@@ -66,20 +66,20 @@ interface FileChange {
 }
 
 /**
- * Lets a submitter change their request's files, one change at a time. Reading the request in the
- * transaction holds off a submit or a delete. Other changes to the files are caught by the ledger,
- * which is written only if it is as it was, so `work` can read the records without locking them.
+ * Serializes a submitter's changes to a request's files. Reading the request in the transaction
+ * blocks a concurrent submit or delete. The ledger's `lastUpdateTime` precondition detects other
+ * file changes, so `applyChange` can read the records without locking them.
  */
 export function changeFiles(
   member: Member,
   address: FileAddress,
-  work: (change: FileChange) => Promise<void>,
+  applyChange: (change: FileChange) => Promise<void>,
 ): Promise<void> {
   const ref = doc(ledgerOf(address), address.requestId);
   return runOptimisticTransaction(async (tx) => {
     const [request, before] = await Promise.all([ownRequest(member, address, tx), ref.get()]);
     const removedIds = new Set(before.data()?.removedIds);
-    await work({ tx, request, removedIds });
+    await applyChange({ tx, request, removedIds });
 
     const ledger = { changes: (before.data()?.changes ?? 0) + 1, removedIds: [...removedIds] };
     if (before.updateTime) tx.update(ref, ledger, { lastUpdateTime: before.updateTime });

@@ -69,13 +69,13 @@ function saveRoles(member: Member, tx: Transaction): AdminChange {
 function administerMember(
   call: Call,
   memberId: string,
-  work: (member: Member, tx: Transaction) => Promise<AdminChange[]>,
+  applyChange: (member: Member, tx: Transaction) => Promise<AdminChange[]>,
 ): Promise<void> {
   return runAdminCommand(call, async ({ actor }, tx) => {
     const member =
       (await read(doc(paths.members(actor.orgId), memberId), tx)) ?? refuse('notFound');
     if (member.leftAt !== null) refuse('memberGone');
-    return work(member, tx);
+    return applyChange(member, tx);
   });
 }
 
