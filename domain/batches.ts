@@ -1,3 +1,6 @@
+/** The maximum number of values in a Firestore `in` filter. */
+export const MAX_IN_VALUES = 30;
+
 export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
     items.slice(index * batchSize, (index + 1) * batchSize),

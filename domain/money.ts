@@ -15,7 +15,7 @@ export type AmountReason =
 export type ParsedAmount = { ok: true; amountMinor: number } | { ok: false; reason: AmountReason };
 
 const MAX_MAJOR_UNITS = 10_000_000;
-export const MAX_AMOUNT_TEXT_LENGTH = 60;
+const MAX_AMOUNT_TEXT_LENGTH = 60;
 
 export function maxAmountMinor(currency: string): number {
   return MAX_MAJOR_UNITS * 10 ** minorDigits(currency);

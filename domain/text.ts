@@ -46,3 +46,8 @@ export function searchTermsOf(...texts: string[]): string[] {
     ),
   );
 }
+
+/** Returns true if every word of `search` is in `searchTerms`, a result of `searchTermsOf`. */
+export function matchesSearch({ searchTerms }: { searchTerms: string[] }, search: string): boolean {
+  return searchWords(search).every((word) => searchTerms.includes(word));
+}

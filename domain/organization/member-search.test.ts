@@ -1,5 +1,6 @@
+import { matchesSearch } from '../text';
 import { identityOf } from './member';
-import { keyWordOf, matchesSearch } from './member-search';
+import { keyWordOf } from './member-search';
 
 const member = identityOf('José O’Neil-Ávila', 'jo.avila@northwind.test');
 const MATCHING_QUERIES = [

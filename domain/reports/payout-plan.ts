@@ -8,7 +8,7 @@ import type { SubmittedRequest } from '../requests/request';
 import { sumBy } from './sum';
 
 /** Small enough for frequent progress updates, large enough to keep the server busy. */
-export const TARGET_BATCH_SIZE = 50;
+const TARGET_BATCH_SIZE = 50;
 
 export interface PlannedPayout {
   request: SubmittedRequest;

@@ -1,6 +1,7 @@
 import { createPendingRequest } from '@/test/fixtures/domain';
 
-import { hasSearchWords, listActiveFilters, parseRequestFilters } from './request-filters';
+import { matchesSearch } from '../text';
+import { listActiveFilters, parseRequestFilters } from './request-filters';
 
 test('invalid values are dropped', () => {
   const params = {
@@ -26,7 +27,7 @@ test.each([
   ['CAFE lun', true],
   ['café dinner', false],
   ['unch', false],
-])('hasSearchWords for "%s" returns %s', (search, expected) => {
+])('matchesSearch for "%s" returns %s', (search, expected) => {
   const request = createPendingRequest({ title: 'Lunch at the Café' }, {});
-  expect(hasSearchWords(request, search)).toBe(expected);
+  expect(matchesSearch(request, search)).toBe(expected);
 });

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { daySchema } from '../days';
 import { idSchema } from '../ids';
-import { REQUEST_TYPES, SUBMITTED_STATUSES, type SubmittedRequest } from '../requests/request';
+import { REQUEST_TYPES, SUBMITTED_STATUSES } from '../requests/request';
 import { optionalLine, searchWords } from '../text';
 
 const MAX_SEARCH_LENGTH = 200;
@@ -53,9 +53,4 @@ export function listActiveFilters(filters: RequestFilters): FilterName[] {
 /** Returns the longest word of `search`, because a Firestore query can match only one. */
 export function getSearchKeyword(search: string): string | undefined {
   return searchWords(search).sort((left, right) => right.length - left.length)[0];
-}
-
-/** Returns true if every word of `search` is a prefix of a word in the reference or title. */
-export function hasSearchWords({ searchTerms }: SubmittedRequest, search: string): boolean {
-  return searchWords(search).every((word) => searchTerms.includes(word));
 }

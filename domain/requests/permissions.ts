@@ -23,10 +23,6 @@ export function mayEdit(member: Member, request: StoredRequest): boolean {
   );
 }
 
-export function mayDelete(member: Member, request: StoredRequest): boolean {
-  return owns(member, request) && request.status === 'draft';
-}
-
 export function mayWithdraw(member: Member, request: StoredRequest): boolean {
   return owns(member, request) && request.status === 'pending';
 }

@@ -9,14 +9,12 @@ import {
   startAfter,
 } from 'firebase/firestore';
 
-import { splitIntoBatches } from '@/domain/batches';
+import { MAX_IN_VALUES, splitIntoBatches } from '@/domain/batches';
 import { refuse } from '@/domain/problems';
 
 import { type ListSpec, buildQuery } from './live';
 
 const FETCH_PAGE_SIZE = 1000;
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IN_VALUES = 30;
 
 async function fetchSnapshots<Row>(rowQuery: Query<Row>): Promise<QueryDocumentSnapshot<Row>[]> {
   if (!onlineManager.isOnline()) refuse('offline');

@@ -5,12 +5,9 @@ import {
   createReportSpec,
 } from '@/domain/reports/queries';
 import { listStageDurations, type Report } from '@/domain/reports/report';
-import {
-  hasSearchWords,
-  listActiveFilters,
-  type RequestCriteria,
-} from '@/domain/reports/request-filters';
+import { listActiveFilters, type RequestCriteria } from '@/domain/reports/request-filters';
 import type { SubmittedRequest } from '@/domain/requests/request';
+import { matchesSearch } from '@/domain/text';
 
 import { utcOffsetMinutes } from '../locale';
 import { useMember } from '../stores/session';
@@ -22,7 +19,7 @@ export function useAllRequests(criteria: RequestCriteria): LivePage<SubmittedReq
   const saved = search === '' && listActiveFilters(filters).length === 0;
   const spec = createAllRequestsSpec(useMember().orgId, criteria, utcOffsetMinutes());
   const page = useLivePage(spec, { saved });
-  return useFilteredPage(page, (request) => hasSearchWords(request, search));
+  return useFilteredPage(page, (request) => matchesSearch(request, search));
 }
 
 export function useReportRequests(report: Report): LivePage<SubmittedRequest> {

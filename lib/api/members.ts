@@ -3,10 +3,11 @@ import { getCountFromServer } from 'firebase/firestore';
 
 import { idSchema } from '@/domain/ids';
 import type { Member, Role } from '@/domain/organization/member';
-import { keyWordOf, matchesSearch } from '@/domain/organization/member-search';
+import { keyWordOf } from '@/domain/organization/member-search';
 import { paths } from '@/domain/paths';
 import { refuse } from '@/domain/problems';
 import type { SubmittedRequest } from '@/domain/requests/request';
+import { matchesSearch } from '@/domain/text';
 
 import { useMember } from '../stores/session';
 import {
@@ -63,9 +64,14 @@ export function useMembersById(ids: string[]): Live<Member[]> {
   return ids.length > 0 ? live : { ...live, data: [] };
 }
 
-/** Some of the active members who hold a role. */
-export function useRoleHolders(role: Role, limit: number): Live<Member[]> {
-  return useSample(limit, [['roles', 'array-contains', role], ...CONDITIONS.active]);
+/** Selects up to `limit` active members who have `role`. */
+export function createRoleHoldersSpec(orgId: string, role: Role, limit: number): ListSpec<Member> {
+  const where: Conditions = [['roles', 'array-contains', role], ...CONDITIONS.active];
+  return { path: paths.members(orgId), where, limit };
+}
+
+function useRoleHolders(role: Role, limit: number): Live<Member[]> {
+  return useLiveList(createRoleHoldersSpec(useMember().orgId, role, limit), { saved: true });
 }
 
 // The next three are undefined until they are known.

@@ -15,6 +15,7 @@ import type { SubmittedRequest } from '@/domain/requests/request';
 
 import { useMember } from '../stores/session';
 import { fetchAllRows, fetchRows, fetchRowsByField } from './fetch-rows';
+import { createRoleHoldersSpec } from './members';
 import { useFirestore } from './refs';
 
 /** The server's current data for a Pay many selection. */
@@ -73,7 +74,6 @@ async function fetchPayableSelection(
   requestIds: string[],
 ): Promise<PayableSelection> {
   const { orgId } = member;
-  const membersPath = paths.members(orgId);
   const [approvedRequests, financeMembers] = await Promise.all([
     fetchRowsByField<SubmittedRequest>(
       firestore,
@@ -81,14 +81,7 @@ async function fetchPayableSelection(
       'id',
       requestIds,
     ),
-    fetchRows(firestore, {
-      path: membersPath,
-      where: [
-        ['roles', 'array-contains', 'finance'],
-        ['active', '==', true],
-      ],
-      limit: 2,
-    }),
+    fetchRows(firestore, createRoleHoldersSpec(orgId, 'finance', 2)),
   ]);
   const requests = approvedRequests
     .filter((request) => !requiresOtherFinanceMember(member, request, financeMembers))
@@ -97,7 +90,7 @@ async function fetchPayableSelection(
   const submitterIds = unique(requests.map(({ submitterId }) => submitterId));
   const [openAdvances, submitters] = await Promise.all([
     fetchOpenAdvances(firestore, orgId, submitterIds),
-    fetchRowsByField(firestore, { path: membersPath }, 'id', submitterIds),
+    fetchRowsByField(firestore, { path: paths.members(orgId) }, 'id', submitterIds),
   ]);
   return { requests, excludedCount: requestIds.length - requests.length, openAdvances, submitters };
 }

@@ -9,6 +9,7 @@ import type { MemberSource } from '@/domain/requests/routing-members';
 
 import { useMember } from '../stores/session';
 import { buildQuery } from './live';
+import { createRoleHoldersSpec } from './members';
 import { docAt, useFirestore } from './refs';
 
 export interface StageReviewers {
@@ -59,14 +60,7 @@ function createMemberSource(firestore: Firestore, orgId: string): MemberSource {
       return snapshots.flatMap((snapshot) => snapshot.data() ?? []);
     },
     async readByRole(role, limit) {
-      const query = buildQuery(firestore, {
-        path,
-        where: [
-          ['roles', 'array-contains', role],
-          ['active', '==', true],
-        ],
-        limit,
-      });
+      const query = buildQuery(firestore, createRoleHoldersSpec(orgId, role, limit));
       return (await getDocsFromServer(query)).docs.map((snapshot) => snapshot.data());
     },
   };

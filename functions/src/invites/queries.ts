@@ -1,13 +1,10 @@
 import type { Query, Transaction } from 'firebase-admin/firestore';
 
-import { splitIntoBatches } from '@/domain/batches';
+import { MAX_IN_VALUES, splitIntoBatches } from '@/domain/batches';
 import type { Invite } from '@/domain/invites/invite';
 import { paths } from '@/domain/paths';
 
 import { collection, find } from '../store';
-
-/** The maximum number of values in a Firestore `in` filter. */
-const MAX_IN_VALUES = 30;
 
 export function queryInvites(orgId: string | null): Query<Invite> {
   return collection(paths.invites()).where('orgId', '==', orgId);

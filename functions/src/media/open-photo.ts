@@ -13,7 +13,7 @@ export interface Photo {
 }
 
 /** Decoders load on first use, so that they never slow another function's cold start. */
-export async function loadSharp(): Promise<typeof Decoder> {
+async function loadSharp(): Promise<typeof Decoder> {
   const { default: sharp } = await import('sharp');
   // No photo is opened twice, and the cache would hold on to hundreds of megabytes for each.
   sharp.cache(false);

@@ -29,7 +29,7 @@ export const recordsOf = ({ orgId, requestId }: FileAddress): Path<FileRecord> =
 const ledgerOf = ({ orgId, requestId }: FileAddress): Path<Ledger> =>
   `${paths.requests(orgId)}/${requestId}/fileLedger`;
 
-export async function readableRequest(
+async function requireReadableRequest(
   member: Member,
   address: FileAddress,
   tx?: Transaction,
@@ -43,7 +43,7 @@ export async function ownRequest(
   address: FileAddress,
   tx?: Transaction,
 ): Promise<StoredRequest> {
-  const request = await readableRequest(member, address, tx);
+  const request = await requireReadableRequest(member, address, tx);
   return owns(member, request) ? request : refuse('notAllowed');
 }
 
@@ -53,7 +53,7 @@ export async function requireReadableFile(
   address: FileAddress,
 ): Promise<FileRecord> {
   const [request, record] = await Promise.all([
-    readableRequest(member, address),
+    requireReadableRequest(member, address),
     read(doc(recordsOf(address), address.attachmentId)),
   ]);
   return record && (record.sealed || owns(member, request)) ? record : refuse('fileNotFound');

@@ -17,7 +17,7 @@ import {
   createReturnsSpec,
 } from '@/domain/reports/queries';
 import { createRequestColumns } from '@/domain/reports/request-export';
-import { hasSearchWords } from '@/domain/reports/request-filters';
+import { matchesSearch } from '@/domain/text';
 
 import { type Call, requireMember } from '../caller';
 import { doc, readExisting } from '../store';
@@ -51,7 +51,7 @@ export async function readCsvPage(
     case 'requests': {
       const spec = createAllRequestsSpec(orgId, source.criteria, utcOffsetMinutes);
       const { rows, nextCursor } = await readRequestPage(spec, cursor, pageSize);
-      const matches = rows.filter((request) => hasSearchWords(request, source.criteria.search));
+      const matches = rows.filter((request) => matchesSearch(request, source.criteria.search));
       return formatPage(createRequestColumns(context), matches, nextCursor);
     }
     case 'payouts': {
