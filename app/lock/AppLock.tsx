@@ -1,11 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { ModalLayer } from '@/components/ui/ModalLayer';
 import { Screen } from '@/components/ui/Screen';
+import { TopLayer } from '@/components/ui/TopLayer';
 import { useLogin } from '@/lib/api/auth';
 
 import { Entrance } from '../auth/Entrance';
@@ -23,7 +22,7 @@ export function AppLock(): ReactElement | null {
 
   if (!isContentHidden) return null;
   return (
-    <TopLayer label={t('accounts.lock.title')}>
+    <TopLayer label={t('accounts.lock.title')} onClose={BackHandler.exitApp}>
       {isLocked ? (
         <Entrance title={t('accounts.lock.title')} message={t('accounts.lock.message')}>
           <Button label={t('accounts.lock.action')} onPress={requestUnlock} />
@@ -33,23 +32,5 @@ export function AppLock(): ReactElement | null {
         <Screen>{null}</Screen>
       )}
     </TopLayer>
-  );
-}
-
-function TopLayer({ label, children }: { label: string; children: ReactNode }): ReactElement {
-  // iOS cannot present a `Modal` while a sibling one, such as the file viewer, is open.
-  if (Platform.OS === 'ios') {
-    return (
-      <FullWindowOverlay>
-        <View aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
-          {children}
-        </View>
-      </FullWindowOverlay>
-    );
-  }
-  return (
-    <ModalLayer label={label} onClose={BackHandler.exitApp}>
-      {children}
-    </ModalLayer>
   );
 }

@@ -6,7 +6,6 @@ import { radius, shadow, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 
 import { ButtonRow } from './Button';
-import { ModalLayer } from './ModalLayer';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -21,41 +20,37 @@ export interface DialogProps {
   children: ReactNode;
 }
 
-/** The window that `Dialog` and `confirm` share. `above` is drawn over the whole of it. */
+/** The layout that `Dialog` and `confirm` share. The caller provides the modal layer. */
 export function DialogFrame({
   title,
   onClose,
   actions,
   tall,
   children,
-  above,
-}: DialogProps & { above?: ReactNode }): ReactElement {
+}: DialogProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <ModalLayer label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.window}>
-        <Scrim onPress={onClose} />
-        <View
-          style={[
-            styles.dialog,
-            tall && styles.tall,
-            { marginTop: top + space.lg, marginBottom: bottom + space.lg },
-          ]}
-        >
-          <Text role="heading" aria-level={2} variant="headline" style={styles.title}>
-            {title}
-          </Text>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          <View style={styles.actions}>
-            <ButtonRow>{actions}</ButtonRow>
-          </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.window}>
+      <Scrim onPress={onClose} />
+      <View
+        style={[
+          styles.dialog,
+          tall && styles.tall,
+          { marginTop: top + space.lg, marginBottom: bottom + space.lg },
+        ]}
+      >
+        <Text role="heading" aria-level={2} variant="headline" style={styles.title}>
+          {title}
+        </Text>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <View style={styles.actions}>
+          <ButtonRow>{actions}</ButtonRow>
         </View>
-      </KeyboardAvoidingView>
-      {above}
-    </ModalLayer>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

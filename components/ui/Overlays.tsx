@@ -12,11 +12,12 @@ import { Button } from './Button';
 import { DialogFrame } from './DialogFrame';
 import { Notice } from './Notice';
 import { Text } from './Text';
+import { TopLayer } from './TopLayer';
 import { useCovered } from './use-covered';
 
 /**
- * Draws toasts and `confirm` questions. The app mounts one, and so does each dialog and sheet.
- * Only the newest draws: a modal covers all else, and iOS opens a second only from inside it.
+ * Renders toasts and `confirm` dialogs. The app, each dialog and each sheet mount an instance. Only
+ * the last one mounted renders, because a native modal covers everything outside it.
  */
 export function Overlays(): ReactElement | null {
   const covered = useCovered('overlays');
@@ -54,23 +55,26 @@ function QuestionDialog({
   const { t } = useTranslation();
   // `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
   useEffect(() => Keyboard.dismiss(), []);
+  const cancelQuestion = (): void => answer(false);
   return (
-    <DialogFrame
-      title={title}
-      onClose={() => answer(false)}
-      actions={
-        <>
-          <Button variant="outline" label={t('common.cancel')} onPress={() => answer(false)} />
-          <Button
-            variant={destructive ? 'danger' : 'main'}
-            label={action}
-            onPress={() => answer(true)}
-          />
-        </>
-      }
-    >
-      <Text soft>{message}</Text>
-    </DialogFrame>
+    <TopLayer label={title} onClose={cancelQuestion}>
+      <DialogFrame
+        title={title}
+        onClose={cancelQuestion}
+        actions={
+          <>
+            <Button variant="outline" label={t('common.cancel')} onPress={cancelQuestion} />
+            <Button
+              variant={destructive ? 'danger' : 'main'}
+              label={action}
+              onPress={() => answer(true)}
+            />
+          </>
+        }
+      >
+        <Text soft>{message}</Text>
+      </DialogFrame>
+    </TopLayer>
   );
 }
 
