@@ -16,11 +16,10 @@ import { editorScreens } from './editor/screens';
 import { financeScreens } from './finance/screens';
 import { inviteScreens } from './invites/screens';
 import { requestScreens } from './requests/screens';
-import { settingsScreens } from './settings/screens';
 import { SideBarLayout } from './tabs/SideBarLayout';
 import { Tabs } from './tabs/Tabs';
 
-const SETTINGS_ROUTES = Object.keys({ ...settingsScreens, ...adminScreens, ...inviteScreens });
+const SETTINGS_ROUTES = Object.keys({ ...adminScreens, ...inviteScreens });
 
 /** Returns the tab that the stack's screens open from, also when a link opened them directly. */
 function getActiveTab({ routes: [tabsRoute, firstPushedRoute] }: NavigationState): string {
@@ -44,7 +43,7 @@ const RootStack = createNativeStackNavigator({
   groups: {
     Member: {
       if: inPhase('member'),
-      screens: { Tabs, ...requestScreens, ...editorScreens, ...settingsScreens },
+      screens: { Tabs, ...requestScreens, ...editorScreens },
     },
     Finance: { if: asMember(oversees), screens: financeScreens },
     Admin: {
