@@ -2,15 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/layout';
 import type { LivePage } from '@/lib/api/live';
 
+import { Button } from './Button';
 import { ContentColumnContext } from './content-column';
 import { QueryState } from './QueryState';
 import { BottomClearance } from './Screen';
 import { Skeleton } from './Skeleton';
+import { Text } from './Text';
 
 interface Props<T> {
   query: LivePage<T>;
@@ -26,7 +29,7 @@ export function LiveList<T>({ query, keyOf, renderItem, header, empty }: Props<T
   const clearance = useContext(BottomClearance);
   const blockStyle = [useContext(ContentColumnContext), styles.block];
   const rows = query.error ? [] : (query.data ?? []);
-  const hasNextPage = query.hasMore && rows.length > 0;
+  const hasNextPage = query.hasMore && rows.length > 0 && !query.isAutoLoadPaused;
   // On the web an unfocused screen has `display: none`, where FlashList would measure every row
   // as 0 × 0 and corrupt its layout. `Freeze` defers rendering and measuring until it is shown.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
@@ -40,15 +43,14 @@ export function LiveList<T>({ query, keyOf, renderItem, header, empty }: Props<T
         ListHeaderComponent={header ? <View style={blockStyle}>{header}</View> : null}
         ListEmptyComponent={
           <View style={blockStyle}>
-            <QueryState query={query}>{() => empty}</QueryState>
+            <QueryState query={query}>{() => !query.isAutoLoadPaused && empty}</QueryState>
           </View>
         }
         ListFooterComponent={
-          hasNextPage ? (
-            <View style={blockStyle}>
-              <Skeleton rows={1} />
-            </View>
-          ) : null
+          <View style={(hasNextPage || query.isAutoLoadPaused) && blockStyle}>
+            {hasNextPage && <Skeleton rows={1} />}
+            {query.isAutoLoadPaused && <LoadMorePrompt onPress={query.loadMore} />}
+          </View>
         }
         onEndReached={hasNextPage ? query.loadMore : undefined}
         onEndReachedThreshold={0.5}
@@ -59,6 +61,16 @@ export function LiveList<T>({ query, keyOf, renderItem, header, empty }: Props<T
         contentContainerStyle={{ paddingTop: space.lg, paddingBottom: clearance }}
       />
     </Freeze>
+  );
+}
+
+function LoadMorePrompt({ onPress }: { onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text soft>{t('common.loadMore.message')}</Text>
+      <Button variant="outline" label={t('common.loadMore.action')} onPress={onPress} />
+    </>
   );
 }
 

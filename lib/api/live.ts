@@ -35,6 +35,8 @@ export interface Live<Data> {
 
 export interface LivePage<Row> extends Live<Row[]> {
   hasMore: boolean;
+  /** If true, call `loadMore` only on an explicit press, not on scrolling. */
+  isAutoLoadPaused?: boolean;
   loadMore(): void;
 }
 
@@ -131,19 +133,25 @@ export function useLivePage<Row extends object>(
   };
 }
 
-/** Filters `page` on the device, and loads more rows until a full page passes `predicate`. */
+/**
+ * Filters `page` on the device, and loads a second page if needed to fill the first. Pauses if fewer
+ * than half of the rows pass `predicate`, because it could otherwise read the whole collection.
+ */
 export function useFilteredPage<Row>(
   page: ResizablePage<Row>,
   predicate: (row: Row) => boolean,
 ): ResizablePage<Row> {
   const { hasMore, isLoadingMore, loadMore } = page;
   const rows = page.data?.filter(predicate);
-  const needsMoreRows = hasMore && (rows?.length ?? 0) < PAGE_SIZE;
+  const loadedCount = page.data?.length ?? 0;
+  const matchCount = rows?.length ?? 0;
+  const isAutoLoadPaused = hasMore && loadedCount > PAGE_SIZE && matchCount < loadedCount / 2;
+  const needsMoreRows = hasMore && !isAutoLoadPaused && matchCount < PAGE_SIZE;
 
   useEffect(() => {
     if (needsMoreRows) loadMore();
   }, [needsMoreRows, loadMore]);
 
   const isLoading = rows?.length === 0 && (needsMoreRows || isLoadingMore);
-  return { ...page, data: isLoading ? undefined : rows };
+  return { ...page, isAutoLoadPaused, data: isLoading ? undefined : rows };
 }

@@ -26,6 +26,7 @@ export const common = {
     title: 'Nothing here',
     message: 'It may have been removed, or the link may be wrong.',
   },
+  loadMore: { message: 'There may be more matches.', action: 'Keep looking' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you changed here hasn’t been saved.',
