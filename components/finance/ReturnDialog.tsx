@@ -65,6 +65,7 @@ export function ReturnDialog({ advance, onClose }: Props): ReactElement {
         control={control}
         name="returnedOn"
         label={t('finance.return.date')}
+        min={advance.paidOn ?? undefined}
         max={today()}
       />
       <TextField control={control} name="comment" label={t('finance.return.comment')} />

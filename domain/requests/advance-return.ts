@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type Day, daySchema } from '../days';
+import { type Day, dayOrNull, daySchema } from '../days';
 import { amountProblems, checkAmount, type ParsedAmount } from '../money';
 import type { Member } from '../organization/member';
 import { type Problem, refuse, refuseIfAny } from '../problems';
@@ -20,7 +20,7 @@ export function listReturnProblems(
   { amount, returnedOn }: { amount: ParsedAmount; returnedOn: string },
   today: Day,
 ): Problem[] {
-  const { currency } = advance;
+  const { currency, paidOn } = advance;
   const maxMinor = getOpenBalanceMinor(advance);
   const problems = amountProblems(amount, currency, 'amount');
   if (amount.ok && amount.amountMinor > maxMinor) {
@@ -29,6 +29,9 @@ export function listReturnProblems(
       field: 'amount',
       values: { maxMinor, currency },
     });
+  }
+  if (paidOn !== null && dayOrNull(returnedOn) !== null && returnedOn < paidOn) {
+    problems.push({ reason: 'returnBeforePayout', field: 'returnedOn' });
   }
   return [...problems, ...listPastDayProblems(returnedOn, 'returnedOn', today)];
 }

@@ -23,8 +23,11 @@ function payWithOffset(claim, offsetMinor) {
   return createPayoutChange(claim, { offset }, advance);
 }
 
-function returnAmount(amountMinor, { actor = finance, financeMembers = [] } = {}) {
-  const advanceReturn = { amountMinor, returnedOn: '2026-03-10' };
+function returnAmount(
+  amountMinor,
+  { actor = finance, financeMembers = [], returnedOn = '2026-03-10' } = {},
+) {
+  const advanceReturn = { amountMinor, returnedOn };
   return recordReturn(advance, { advanceReturn, comment: '', financeMembers }, createStep(actor));
 }
 
@@ -76,6 +79,10 @@ test('a return reduces the balance', () => {
 
 test('a return above the balance is refused', () => {
   expect(() => returnAmount(40_001)).toThrow('returnAboveBalance');
+});
+
+test('a return dated before the payout is refused', () => {
+  expect(() => returnAmount(100, { returnedOn: '2026-03-09' })).toThrow('returnBeforePayout');
 });
 
 test('the submitter cannot record their own return while another finance member is active', () => {

@@ -26,5 +26,6 @@ export type RequestReason =
   | 'advanceNotOpen'
   | 'offsetChanged'
   | 'returnAboveBalance'
+  | 'returnBeforePayout'
   | 'ownReturn'
   | 'correctionUnchanged';

@@ -65,6 +65,7 @@ export const problems: Record<Reason | 'amountTooManyDecimals_zero', string> = {
   advanceNotOpen: 'This advance has been settled. Choose another, or none.',
   offsetChanged: 'The advance’s balance has changed. Check the amount to transfer and try again.',
   returnAboveBalance: 'At most {{maxMinor, money}} is left to return',
+  returnBeforePayout: 'The date can’t be before the advance was paid',
   ownReturn: 'Someone else in finance has to record a return on your own advance',
   correctionUnchanged: 'Change the date, method or reference first',
 };
