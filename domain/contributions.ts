@@ -99,6 +99,10 @@ function listAdvanceEntries(request: SubmittedRequest): Entry[] {
     createEntry(getMonthBucket(getMonth(returnedOn)), 'returned', amountMinor),
     createEntry(ORGANIZATION_BUCKET, 'returned', amountMinor),
   ]);
+  if (request.status === 'approved' && request.advanceId !== null) {
+    const key = `toOffset:${request.advanceId}`;
+    entries.push(createEntry(memberBucket(request.submitterId), key, request.amountMinor));
+  }
   if (request.hasOpenBalance) {
     const balanceMinor = getOpenBalanceMinor(request);
     entries.push(createEntry(ORGANIZATION_BUCKET, 'openAdvances', balanceMinor));

@@ -9,7 +9,7 @@ export interface Tally {
 /**
  * The keys in each bucket:
  * - organization: each status, `unrouted`, `turnaround`, `openAdvances`, `offset`, `returned`
- * - member: each status, `openAdvances`, `inbox`, `delegated:<endsAt>`
+ * - member: each status, `openAdvances`, `inbox`, `delegated:<endsAt>`, `toOffset:<advanceId>`
  * - month: `paid`, `offset`, `returned`, `category:<id>`, `stage:<name>`
  */
 export type Tallies = Partial<Record<string, Tally>>;
@@ -53,7 +53,7 @@ export function tallyOf(tallies: Tallies | undefined, key: string): Tally {
 /** Returns the tallies with keys of the form `<prefix>:<name>`. */
 export function listTallies(
   tallies: Tallies | undefined,
-  prefix: 'category' | 'stage' | 'delegated',
+  prefix: 'category' | 'stage' | 'delegated' | 'toOffset',
 ): (Tally & { name: string })[] {
   return Object.keys(tallies ?? {})
     .filter((key) => key.startsWith(`${prefix}:`))

@@ -8,17 +8,20 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/layout';
 import { hero } from '@/constants/palette';
+import { getExpectedTransferMinor } from '@/domain/requests/advance';
 import type { SubmittedStatus } from '@/domain/requests/request';
 import { memberBucket, tallyOf } from '@/domain/totals';
+import { useMyOpenAdvances } from '@/lib/api/my-advances';
 import { useTotals } from '@/lib/api/totals';
 import { moneyText } from '@/lib/format';
 import { useMember, useOrganization } from '@/lib/stores/session';
 
-/** The member's totals: approved, in review, and open advances (or paid, if none is open). */
+/** The member's totals: to transfer, in review, and open advances (or paid, if none is open). */
 export function OwedHero(): ReactElement {
   const { t } = useTranslation();
   const { currency } = useOrganization();
   const { data: tallies } = useTotals(memberBucket(useMember().id));
+  const { data: advances } = useMyOpenAdvances();
   const openAdvances = tallyOf(tallies, 'openAdvances');
 
   function formatTotal(...statuses: SubmittedStatus[]): string {
@@ -35,7 +38,9 @@ export function OwedHero(): ReactElement {
           {t('requests.home.owed')}
         </Text>
         <Text variant="display" style={styles.figure}>
-          {formatTotal('approved')}
+          {tallies && advances
+            ? moneyText(getExpectedTransferMinor(tallies, advances), currency)
+            : NO_FIGURE}
         </Text>
       </View>
       <Row wrap gap="md">

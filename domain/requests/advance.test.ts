@@ -8,7 +8,8 @@ import {
   finance,
 } from '@/test/fixtures/domain';
 
-import { getOpenBalanceMinor } from './advance';
+import { recountTotals } from '../contributions';
+import { getExpectedTransferMinor, getOpenBalanceMinor } from './advance';
 import { recordReturn } from './advance-return';
 import { computeOffset, getTransferMinor } from './payout';
 
@@ -71,6 +72,16 @@ test.each([
   expect(() => createPendingRequest({ advanceId: advance.id }, { advance: named })).toThrow(
     'advanceNotOpen',
   );
+});
+
+test('the expected transfer subtracts an advance once, and only from claims that name it', () => {
+  const claims = [
+    createClaim(30_000),
+    createClaim(25_000),
+    createApprovedRequest({ amountMinor: 700 }),
+  ];
+  const tallies = recountTotals(claims)['member-employee'];
+  expect(getExpectedTransferMinor(tallies, [advance])).toBe(15_700);
 });
 
 test('a return reduces the balance', () => {

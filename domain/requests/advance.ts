@@ -1,6 +1,7 @@
 import { type Day, getMonth } from '../days';
 import { unique } from '../ids';
 import type { Step } from '../step';
+import { type Tallies, tallyOf } from '../totals';
 import { type Change, reviseRequest } from './log';
 import type { StoredRequest, SubmittedRequest } from './request';
 
@@ -16,6 +17,17 @@ export function getOpenBalanceMinor(request: SubmittedRequest): number {
   const { type, paidMinor, settlements } = request;
   if (type !== 'advance' || paidMinor === null) return 0;
   return settlements.reduce((balance, { amountMinor }) => balance - amountMinor, paidMinor);
+}
+
+/** Returns a member's approved total minus the offsets against their `openAdvances`. */
+export function getExpectedTransferMinor(
+  memberTallies: Tallies,
+  openAdvances: SubmittedRequest[],
+): number {
+  return openAdvances.reduce((transferMinor, advance) => {
+    const claimedMinor = tallyOf(memberTallies, `toOffset:${advance.id}`).sum;
+    return transferMinor - Math.min(claimedMinor, getOpenBalanceMinor(advance));
+  }, tallyOf(memberTallies, 'approved').sum);
 }
 
 export function isOpenAdvance(
