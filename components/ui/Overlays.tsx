@@ -49,6 +49,7 @@ function QuestionDialog({
   title,
   message,
   action,
+  cancelLabel,
   destructive,
   answer,
 }: OpenQuestion): ReactElement {
@@ -63,7 +64,11 @@ function QuestionDialog({
         onClose={cancelQuestion}
         actions={
           <>
-            <Button variant="outline" label={t('common.cancel')} onPress={cancelQuestion} />
+            <Button
+              variant="outline"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={cancelQuestion}
+            />
             <Button
               variant={destructive ? 'danger' : 'main'}
               label={action}

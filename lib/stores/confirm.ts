@@ -6,6 +6,7 @@ interface Question {
   message: string;
   /** The label of the button that says yes. */
   action: string;
+  cancelLabel?: string;
   destructive?: boolean;
 }
 
@@ -27,12 +28,13 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-/** Asks before unsaved edits are thrown away. */
+/** Resolves to true if the user confirms discarding unsaved edits. */
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
     title: t('common.discard.title'),
     message: t('common.discard.message'),
     action: t('common.discard.action'),
+    cancelLabel: t('common.discard.cancel'),
     destructive: true,
   });
 }

@@ -60,7 +60,7 @@ test('admin: closing a dialog with unsaved text asks for confirmation', async ({
   await page.getByLabel('Organization name').fill('Acme Europe');
 
   await page.keyboard.press('Escape');
-  await clickButton(getDiscardDialog(page), 'Cancel');
+  await clickButton(getDiscardDialog(page), 'Keep editing');
 
   await expect(page.getByLabel('Organization name')).toHaveValue('Acme Europe');
 });

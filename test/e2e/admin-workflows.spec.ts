@@ -69,7 +69,7 @@ test('admin: switching request type with unsaved edits asks for confirmation', a
   await clickButton(page, 'Move Director up');
 
   await page.getByRole('radio', { name: 'Advance' }).click();
-  await clickButton(getDiscardDialog(page), 'Cancel');
+  await clickButton(getDiscardDialog(page), 'Keep editing');
 
   await expect(page.getByText('Version 2 · unsaved changes')).toBeVisible();
 });

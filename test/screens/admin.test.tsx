@@ -50,7 +50,7 @@ test('asks for confirmation before leaving unsaved member edits', async () => {
 
   await pressButton('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
-  await pressButton('Cancel');
+  await pressButton('Keep editing');
 
   expect(screen.getByRole('checkbox', { name: /^Finance/ })).toBeChecked();
 });

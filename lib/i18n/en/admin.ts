@@ -2,7 +2,7 @@ import type { OrganizationReason } from '@/domain/organization/reasons';
 
 export const admin = {
   roleDuties: {
-    employee: 'Claims expenses and asks for advances',
+    employee: 'Claims expenses and asks for advances, as every member can',
     approver: 'Reviews the requests sent to them',
     finance: 'Sees every request and records payouts',
     admin: 'Runs members, workflows and categories',

@@ -31,5 +31,6 @@ export const common = {
     title: 'Discard your changes?',
     message: 'What you changed here hasn’t been saved.',
     action: 'Discard',
+    cancel: 'Keep editing',
   },
 } as const;
