@@ -31,7 +31,8 @@ export function createLogColumns({ organization, getDay }: ExportContext): CsvCo
     createAmountColumn(
       'Amount',
       organization.currency,
-      ({ snapshot, settlement }) => snapshot?.fields.amountMinor ?? settlement?.amountMinor,
+      ({ snapshot, paidMinor, settlement }) =>
+        snapshot?.fields.amountMinor ?? paidMinor ?? settlement?.amountMinor,
     ),
     { header: 'Details', getValue: formatDetails },
     { header: 'Comment', getValue: (event) => event.comment },

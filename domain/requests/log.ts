@@ -58,6 +58,8 @@ export interface LogEvent {
   approverNames?: string[];
   /** On a delegate's decision: the approver that the actor represented. */
   onBehalfOf?: { id: string; name: string };
+  /** On `paid`. */
+  paidMinor?: number;
   /** On `offset` and `returned`. */
   settlement?: Settlement;
   /** On `payout_corrected`. */
@@ -83,7 +85,7 @@ export interface Cause {
 
 export interface EventDetails extends Pick<
   LogEvent,
-  'action' | 'snapshot' | 'approverNames' | 'onBehalfOf' | 'settlement' | 'correction'
+  'action' | 'snapshot' | 'approverNames' | 'onBehalfOf' | 'paidMinor' | 'settlement' | 'correction'
 > {
   stage?: RequestStage;
   comment?: string;

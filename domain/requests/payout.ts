@@ -88,7 +88,7 @@ export function payRequest(
     hasOpenBalance: request.type === 'advance',
   };
   return {
-    ...reviseRequest(paidRequest, { action: 'paid' }, step),
+    ...reviseRequest(paidRequest, { action: 'paid', paidMinor: payment.amountMinor }, step),
     payout,
     advanceChange: advance && offset && offsetAdvance(advance, request, offset, step),
   };
