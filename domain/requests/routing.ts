@@ -1,4 +1,3 @@
-import type { Instant } from '../days';
 import { sameItems, unique } from '../ids';
 import { holds, type Member } from '../organization/member';
 import { MAX_STAGE_APPROVERS } from '../organization/workflow';

@@ -6,7 +6,9 @@ import { createCompany } from '@/test/support/company';
 
 import { getRequestPath, RequestPage } from './pages/request';
 
-test('finance: the printed record has the fields, the timeline and every receipt page', async ({ open }) => {
+test('finance: the printed record has the fields, the timeline and every receipt page', async ({
+  open,
+}) => {
   const { employee, manager, finance } = await createCompany();
   const request = await submit(employee, { title: '<b>Hotel</b> & Café' }, [
     { name: 'lunch.jpg', bytes: await receiptPhoto() },
