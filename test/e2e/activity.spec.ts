@@ -1,8 +1,10 @@
 import { approve, submit } from '@/dev/client/requests';
+import { paths } from '@/domain/paths';
 
 import { expect, test } from '../support/browser';
 import { createCompany } from '../support/company';
 import { waitForMail } from '../support/mail';
+import { waitUntil } from '../support/wait-until';
 import { RequestPage } from './pages/request';
 import { getTab } from './pages/settings';
 import { SignInPage } from './pages/sign-in';
@@ -50,6 +52,7 @@ test('an entry stays marked as unread until another tab is selected', async ({ o
   await approve(manager, await submit(employee, { type: 'advance' }));
   const page = await open(employee, '/activity');
   const entry = page.getByRole('button', { name: /^Approved/ });
+  await waitUntil(() => employee.read(paths.preferences(), employee.id));
   await entry.click();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(entry).toHaveAccessibleName(/Unread/);
