@@ -109,11 +109,10 @@ test('deactivating an approver reroutes each of 1,000 pending requests once', as
 
   await deactivateMember(admin, manager);
 
-  const reroutedOnce = requests
-    .where('currentApproverIds', '==', [admin.id])
-    .where('eventCount', '==', 2)
-    .count();
+  const assignedToAdmin = requests.where('currentApproverIds', '==', [admin.id]).count();
   await waitUntil(async () => {
-    expect((await reroutedOnce.get()).data().count).toBe(requestCount);
+    expect((await assignedToAdmin.get()).data().count).toBe(requestCount);
   }, 170_000);
+  const reroutedOnce = await requests.where('eventCount', '==', 2).count().get();
+  expect(reroutedOnce.data().count).toBe(requestCount);
 }, 180_000);
