@@ -12,9 +12,11 @@ import { setConnected } from './phone/network';
 /** One test file is one phone: its tests share these services and the device's storage. */
 export const services = createEmulatedServices(testStack);
 
-// With an empty Jest cache, transforming the lazy screens would exceed a test's timeout.
-const TRANSFORM_TIMEOUT_MS = 300_000;
-beforeAll(fetchDeferred, TRANSFORM_TIMEOUT_MS);
+// Jest transforms a module when it is first loaded, which must not delay the app's own timers.
+beforeAll(async () => {
+  await import('@/app/signed-in-chunk');
+  await fetchDeferred();
+});
 
 /** Launches the whole app from a link to `path`, signed in as `person` unless that is null. */
 export async function renderApp(person: Person | null, path = '/'): Promise<void> {
