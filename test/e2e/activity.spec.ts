@@ -1,10 +1,9 @@
 import { approve, submit } from '@/dev/client/requests';
-import { paths } from '@/domain/paths';
 
 import { expect, test } from '../support/browser';
 import { createCompany } from '../support/company';
 import { waitForMail } from '../support/mail';
-import { waitUntil } from '../support/wait-until';
+import { createEmptyPreferences } from '../support/preferences';
 import { RequestPage } from './pages/request';
 import { getTab } from './pages/settings';
 import { SignInPage } from './pages/sign-in';
@@ -40,6 +39,7 @@ test('review: the link in a mail leads through sign-in to a decision', async ({ 
 test('opening Activity clears the badge on another device', async ({ open }) => {
   const { manager, employee } = await createCompany();
   await submit(employee, { type: 'advance' });
+  await createEmptyPreferences(manager);
   const tab = getTab(await open(manager), 'Activity');
   await expect(tab).toHaveAccessibleName('Activity, 1');
 
@@ -50,9 +50,9 @@ test('opening Activity clears the badge on another device', async ({ open }) => 
 test('an entry stays marked as unread until another tab is selected', async ({ open }) => {
   const { manager, employee } = await createCompany();
   await approve(manager, await submit(employee, { type: 'advance' }));
+  await createEmptyPreferences(employee);
   const page = await open(employee, '/activity');
   const entry = page.getByRole('button', { name: /^Approved/ });
-  await waitUntil(() => employee.read(paths.preferences(), employee.id));
   await entry.click();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(entry).toHaveAccessibleName(/Unread/);

@@ -3,6 +3,7 @@ import { paths } from '@/domain/paths';
 
 import { expect, test } from '../support/browser';
 import { createAdmin, createCompany } from '../support/company';
+import { createEmptyPreferences } from '../support/preferences';
 import { InboxPage } from './pages/inbox';
 import { getHeading, SettingsPage } from './pages/settings';
 import { SignInPage } from './pages/sign-in';
@@ -22,15 +23,17 @@ test('a member changes their display name', async ({ open }) => {
 
 test('the dark theme survives a reload', async ({ open }) => {
   const admin = await createAdmin();
+  await createEmptyPreferences(admin);
   const page = await open(admin, '/settings');
   await page.getByRole('radio', { name: 'Dark' }).click();
-  await expect(() => admin.read(paths.preferences(), admin.id)).toPass();
+  await expect.poll(() => admin.read(paths.preferences(), admin.id)).toEqual({ theme: 'dark' });
   await page.reload();
   await expect(getHeading(page, 'Settings')).toHaveCSS('color', 'rgb(242, 244, 248)');
 });
 
 test('the mail switch saves the opt-out', async ({ open }) => {
   const admin = await createAdmin();
+  await createEmptyPreferences(admin);
   const page = await open(admin, '/settings');
   await page.getByRole('switch', { name: 'E-mail me updates' }).click();
   await expect(async () => {
