@@ -44,7 +44,7 @@ export function parseRow(cells: string[], columns: (Column | null)[], number: nu
   }
 }
 
-/** Also accepts `Dana <dana@example.com>` or `mailto:dana@acme.test`. */
+/** Also accepts `Dana <dana@example.com>` or `mailto:dana@example.com`. */
 export function extractEmail(text: string): string | undefined {
   const bare = /^[^<@]*<([^<>]*)>$/.exec(text)?.[1] ?? text;
   return emailSchema.safeParse(bare.replace(/^mailto:/i, '')).data;
