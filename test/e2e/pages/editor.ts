@@ -59,8 +59,11 @@ export class EditorPage {
   }
 
   async openPicker(source = 'Choose a file') {
-    await this.button(/^Add (receipt|document)/).click();
+    // Registered first, because Playwright enables the interception asynchronously.
     const chooser = this.page.waitForEvent('filechooser');
+    await this.button(/^Add (receipt|document)/).click();
+    // Waits for the opening animation, during which the menu ignores input.
+    await this.button(source).click({ trial: true });
     await this.button(source).click();
     return chooser;
   }
