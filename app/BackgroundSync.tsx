@@ -5,11 +5,14 @@ import { useDraftSync } from '@/lib/drafts/use-draft-sync';
 import { useMembershipSync } from '@/lib/session/use-membership-sync';
 import { useThemePreference } from '@/lib/stores/theme';
 
-/** Runs the Firestore listeners that belong to no screen. */
+import { usePreloadSheet } from './use-preload-sheet';
+
+/** Runs the Firestore listeners and the downloads that belong to no screen. */
 export function BackgroundSync(): null {
   const { theme } = usePreferences();
   useMembershipSync();
   useDraftSync();
+  usePreloadSheet();
 
   useLayoutEffect(() => useThemePreference.setState({ theme }), [theme]);
 

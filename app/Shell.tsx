@@ -1,10 +1,9 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { createURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fetchDeferred } from '@/components/deferred';
 import { FocusRing } from '@/components/ui/FocusRing';
 import { Overlays } from '@/components/ui/Overlays';
 import { useServices } from '@/contexts/services';
@@ -15,9 +14,6 @@ import { phaseOf, useSession } from '@/lib/stores/session';
 import { deferSignedIn, useLoadSignedInChunk } from './defer-signed-in';
 import { AppLock } from './lock/AppLock';
 import { Navigation } from './navigation';
-
-// Keeps the prefetch from competing with the first screen's render and listeners.
-const PREFETCH_DELAY_MS = 1500;
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -31,12 +27,6 @@ export function Shell(): ReactElement | null {
   const phase = useSession(phaseOf);
   useSessionSync();
   useLoadSignedInChunk();
-
-  useEffect(() => {
-    if (phase !== 'member') return;
-    const timer = setTimeout(fetchDeferred, PREFETCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [phase]);
 
   if (phase === 'starting') return null;
   return (

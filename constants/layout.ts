@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { field: 12, button: 14, card: 20, sheet: 24, pill: 999 } as const;
@@ -13,11 +15,12 @@ export const TOUCH_TARGET = 44;
 /** The least height of a button or a field. */
 export const CONTROL_HEIGHT = 48;
 
-/** Keeps content to a readable, centred column on wide windows. */
-export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
-
-/** Replaces `column` for content that is laid out in several columns. */
-export const wideColumn = { ...column, maxWidth: 1280 } as const;
+export const { column, wideColumn } = StyleSheet.create({
+  /** Keeps content to a readable, centred column on wide windows. */
+  column: { width: '100%', maxWidth: 720, alignSelf: 'center' },
+  /** Replaces `column` for content that is laid out in several columns. */
+  wideColumn: { width: '100%', maxWidth: 1280, alignSelf: 'center' },
+});
 
 /** Minimum widths, in points, at which the layout changes. */
 export const breakpoints = {

@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
 import { configureFonts, PaperProvider, useTheme, type MD3Theme } from 'react-native-paper';
 
-import { palettes, type Palette, type Scheme } from '@/constants/palette';
+import { palettes, type Palette, type Scheme, type Tone } from '@/constants/palette';
 import { setPlatformScheme } from '@/lib/platform-scheme';
 
 type ThemeMode = Scheme | 'system';
@@ -54,6 +54,20 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
   return function useStyles(): T {
     return sheets[usePalette().scheme];
   };
+}
+
+/** Returns a hook for a style sheet with one style per tone. */
+export function createToneStyles<Style extends TextStyle>(
+  createStyle: (colors: Palette['tones'][Tone]) => Style,
+): () => Record<Tone, Style> {
+  return themedStyles(({ tones }) => ({
+    gold: createStyle(tones.gold),
+    green: createStyle(tones.green),
+    orange: createStyle(tones.orange),
+    red: createStyle(tones.red),
+    navy: createStyle(tones.navy),
+    grey: createStyle(tones.grey),
+  }));
 }
 
 export function useNavigationTheme(): Theme {

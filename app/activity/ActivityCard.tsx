@@ -38,10 +38,10 @@ interface Props {
   now: Instant;
   isUnread: boolean;
   isSelected: boolean;
-  onPress(): void;
+  onOpen(requestId: string): void;
 }
 
-export function ActivityCard({ entry, now, isUnread, isSelected, onPress }: Props): ReactElement {
+export function ActivityCard({ entry, now, isUnread, isSelected, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { kind, submitterName, actorName, comment, amountMinor, offsetMinor, currency } = entry;
@@ -52,7 +52,7 @@ export function ActivityCard({ entry, now, isUnread, isSelected, onPress }: Prop
     : actorName && t('activity.by', { name: actorName });
 
   return (
-    <Card selected={isSelected} onPress={onPress} style={styles.card}>
+    <Card selected={isSelected} onPress={() => onOpen(entry.requestId)} style={styles.card}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.content}>
         <Row>

@@ -34,7 +34,7 @@ export function ActivityScreen(): ReactElement {
         now={now}
         isUnread={readAt !== null && entry.at > readAt}
         isSelected={entry.requestId === selectedId}
-        onPress={() => openRequest(entry.requestId)}
+        onOpen={openRequest}
       />
     );
     return heading ? <Section title={t(`activity.group.${heading}`)}>{card}</Section> : card;

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { dotted, freshnessText } from '@/components/requests/wording';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Columns } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
@@ -77,13 +78,17 @@ export function DashboardScreen({ route }: Props): ReactElement {
         </>
         <>
           <AwaitingPayout totalCount={tallyOf(totals.data, 'approved').count} />
-          <OpenAdvances total={tallyOf(totals.data, 'openAdvances')} />
+          <BelowFold>
+            <OpenAdvances total={tallyOf(totals.data, 'openAdvances')} />
+          </BelowFold>
         </>
       </Columns>
-      <PeriodSection
-        period={parsePeriod(route.params, getMonth(today()))}
-        onChange={(period) => navigation.dispatch(CommonActions.setParams(period))}
-      />
+      <BelowFold>
+        <PeriodSection
+          period={parsePeriod(route.params, getMonth(today()))}
+          onChange={(period) => navigation.dispatch(CommonActions.setParams(period))}
+        />
+      </BelowFold>
     </Screen>
   );
 }

@@ -92,7 +92,7 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
               request={request}
               now={now}
               selected={request.id === selectedId}
-              onPress={() => openRow(request)}
+              onOpen={openRow}
             />
           )}
           header={

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -10,17 +11,23 @@ import { dayText, moneyText } from '@/lib/format';
 
 import { useRequestSelection } from './RequestSplitView';
 
+/** More rows would push the list of requests off a phone's screen. */
+const COLLAPSED_ROW_COUNT = 2;
+
 /** Lists the member's open advances with their balances. Renders nothing if there are none. */
 export function MyAdvances(): ReactElement | null {
   const { t } = useTranslation();
   const { openRequest } = useRequestSelection();
-  const advances = useMyOpenAdvances().data ?? [];
-  if (advances.length === 0) return null;
+  const { data: advances } = useMyOpenAdvances();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!advances?.length) return null;
 
+  const visibleAdvances = isExpanded ? advances : advances.slice(0, COLLAPSED_ROW_COUNT);
+  const extraCount = advances.length - COLLAPSED_ROW_COUNT;
   return (
     <Section title={t('editor.home.openAdvances')}>
       <RowGroup>
-        {advances.map((advance) => (
+        {visibleAdvances.map((advance) => (
           <ListRow
             key={advance.id}
             title={advance.title}
@@ -37,6 +44,17 @@ export function MyAdvances(): ReactElement | null {
             onPress={() => openRequest(advance.id)}
           />
         ))}
+        {extraCount > 0 && (
+          <Button
+            variant="link"
+            label={
+              isExpanded
+                ? t('editor.home.showFewer')
+                : t('editor.home.showMore', { count: extraCount })
+            }
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
       </RowGroup>
     </Section>
   );

@@ -19,10 +19,10 @@ interface Props {
   request: StoredRequest;
   now: Instant;
   selected: boolean;
-  onPress(): void;
+  onOpen(request: StoredRequest): void;
 }
 
-export function MyRequestCard({ request, now, selected, onPress }: Props): ReactElement {
+export function MyRequestCard({ request, now, selected, onOpen }: Props): ReactElement {
   const saved = useSavedState(request.id);
   const progressText =
     request.status === 'draft' ? t(`editor.saved.${saved}`) : formatProgress(request);
@@ -33,7 +33,7 @@ export function MyRequestCard({ request, now, selected, onPress }: Props): React
       subtitle={t(`terms.type.${request.type}`)}
       amount={amountText(request)}
       selected={selected}
-      onPress={onPress}
+      onPress={() => onOpen(request)}
     >
       <Row wrap spread>
         <StatusPill status={request.status} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useMember, useOrganization } from '@/lib/stores/session';
@@ -24,11 +25,13 @@ export function SettingsScreen(): ReactElement {
       <AdminSection />
       <AwaySection member={member} />
       <PreferenceSections />
-      <AppLockSection />
-      <AccountSection />
-      <Text variant="caption" soft style={styles.version}>
-        {t('accounts.settings.version', { version: Constants.expoConfig?.version ?? '' })}
-      </Text>
+      <BelowFold>
+        <AppLockSection />
+        <AccountSection />
+        <Text variant="caption" soft style={styles.version}>
+          {t('accounts.settings.version', { version: Constants.expoConfig?.version ?? '' })}
+        </Text>
+      </BelowFold>
     </Screen>
   );
 }

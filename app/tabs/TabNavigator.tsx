@@ -2,6 +2,7 @@ import type {
   BottomTabNavigationOptions,
   BottomTabNavigatorProps,
 } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
 import type { JSXElementConstructor, ReactElement } from 'react';
 
 import type { Palette } from '@/constants/palette';
@@ -34,14 +35,23 @@ export function TabNavigator({ Navigator }: Props): ReactElement {
   );
 }
 
+interface TabIconProps {
+  icon: LucideIcon;
+  color: string;
+  isFocused: boolean;
+}
+
+/** A separate component, so that React Compiler skips the icons that a tab change does not affect. */
+function TabIcon({ icon: Icon, color, isFocused }: TabIconProps): ReactElement {
+  return <Icon aria-hidden color={color} size={22} strokeWidth={isFocused ? 2.4 : 1.8} />;
+}
+
 function getTabOptions(item: TabItem, palette: Palette): BottomTabNavigationOptions {
-  const { icon: Icon, label, badge, accessibilityLabel } = item;
+  const { icon, label, badge, accessibilityLabel } = item;
   return {
     title: label,
     tabBarAccessibilityLabel: badge && accessibilityLabel,
-    tabBarIcon: ({ color, focused }) => (
-      <Icon aria-hidden color={color} size={22} strokeWidth={focused ? 2.4 : 1.8} />
-    ),
+    tabBarIcon: ({ color, focused }) => <TabIcon icon={icon} color={color} isFocused={focused} />,
     tabBarBadge: badge,
     tabBarBadgeStyle: {
       fontSize: 11,

@@ -22,9 +22,11 @@ export interface TabItem {
 export function useTabItems(): TabItem[] {
   const { t } = useTranslation();
   const member = useMember();
+  const { count: inboxCount } = useInboxTally();
+  const unreadBadge = useUnreadBadge();
   const badges: Partial<Record<TabName, string>> = {
-    Inbox: formatBadge(useInboxTally().count),
-    Activity: useUnreadBadge(),
+    Inbox: formatBadge(inboxCount),
+    Activity: unreadBadge,
   };
 
   return TAB_NAMES.filter((name) => TABS[name].isVisibleTo(member)).map((name) => {

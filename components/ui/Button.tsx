@@ -1,19 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  Platform,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { CONTROL_HEIGHT, radius, space, TOUCH_TARGET } from '@/constants/layout';
 import type { Palette } from '@/constants/palette';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/type';
-import { usePalette } from '@/contexts/theme';
+import { themedStyles, usePalette } from '@/contexts/theme';
 
 import { Row } from './Row';
 import { Text } from './Text';
@@ -55,10 +48,10 @@ export function Button({
   style,
 }: Props): ReactElement {
   const palette = usePalette();
-  const { color: variantColor, ...surface } = getVariantColors(palette)[variant];
+  const styles = useStyles();
   // A disabled link stays legible, because its label can carry information such as a countdown.
   const isDisabledLink = disabled && variant === 'link';
-  const color = isDisabledLink ? palette.soft : variantColor;
+  const color = isDisabledLink ? palette.soft : getLabelColors(palette)[variant];
   const inRow = useContext(InButtonRow);
   return (
     <TouchableRipple
@@ -71,8 +64,7 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
-        surface,
-        variant === 'link' && styles.link,
+        styles[variant],
         inRow && styles.sharing,
         disabled && !isDisabledLink && styles.disabled,
         style,
@@ -102,25 +94,11 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-type VariantColors = Record<'color' | 'backgroundColor' | 'borderColor', string>;
-
-function getVariantColors({
-  accent,
-  onAccent,
-  text,
-  outline,
-  tones,
-}: Palette): Record<Variant, VariantColors> {
-  const backgroundColor = 'transparent';
-  return {
-    main: { color: onAccent, backgroundColor: accent, borderColor: accent },
-    outline: { color: text, backgroundColor, borderColor: outline },
-    danger: { color: tones.red.ink, backgroundColor, borderColor: tones.red.ink },
-    link: { color: tones.gold.ink, backgroundColor, borderColor: backgroundColor },
-  };
+function getLabelColors({ onAccent, text, tones }: Palette): Record<Variant, string> {
+  return { main: onAccent, outline: text, danger: tones.red.ink, link: tones.gold.ink };
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   button: {
     minHeight: CONTROL_HEIGHT,
     maxWidth: '100%',
@@ -130,9 +108,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
-  link: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
+  main: { backgroundColor: palette.accent, borderColor: palette.accent },
+  outline: { borderColor: palette.outline },
+  danger: { borderColor: palette.tones.red.ink },
+  link: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm, borderColor: 'transparent' },
   sharing: { flexGrow: 1 },
   disabled: { opacity: 0.45 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
   label: { flexShrink: 1, textAlign: 'center' },
-});
+}));

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
@@ -7,8 +7,8 @@ import { themedStyles } from '@/contexts/theme';
 import { Text } from './Text';
 import { Toggle } from './Toggle';
 
-/** How much of the pills before the chosen one stays in view. */
-const LEAD_IN = 120;
+/** The width, in points, that stays visible before the selected pill. */
+const SCROLL_MARGIN = 120;
 
 export interface Option<T extends string = string> {
   value: T;
@@ -30,17 +30,19 @@ export function ChoicePills<T extends string>({
   onChange,
 }: Props<T>): ReactElement {
   const styles = useStyles();
-  const strip = useRef<ScrollView>(null);
-  const [starts, setStarts] = useState<Record<string, number>>({});
-  const chosenStart = starts[value] ?? 0;
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetsRef = useRef(new Map<T, number>());
 
-  useEffect(() => {
-    strip.current?.scrollTo({ x: Math.max(0, chosenStart - LEAD_IN) });
-  }, [chosenStart]);
+  useEffect(() => scrollToOffset(scrollRef.current, offsetsRef.current.get(value)), [value]);
+
+  function recordOffset(option: Option<T>, offset: number): void {
+    offsetsRef.current.set(option.value, offset);
+    if (option.value === value) scrollToOffset(scrollRef.current, offset);
+  }
 
   return (
     <ScrollView
-      ref={strip}
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -50,19 +52,17 @@ export function ChoicePills<T extends string>({
       contentContainerStyle={styles.pills}
     >
       {options.map((option) => {
-        const chosen = option.value === value;
+        const isSelected = option.value === value;
         return (
           <Toggle
             key={option.value}
             role="radio"
-            checked={chosen}
+            checked={isSelected}
             onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setStarts((known) => ({ ...known, [option.value]: layout.x }))
-            }
-            style={[styles.pill, chosen && styles.chosen]}
+            onLayout={({ nativeEvent }) => recordOffset(option, nativeEvent.layout.x)}
+            style={[styles.pill, isSelected && styles.selected]}
           >
-            <Text variant="label" style={chosen && styles.chosenLabel}>
+            <Text variant="label" style={isSelected && styles.selectedLabel}>
               {option.label}
             </Text>
           </Toggle>
@@ -70,6 +70,10 @@ export function ChoicePills<T extends string>({
       })}
     </ScrollView>
   );
+}
+
+function scrollToOffset(scrollView: ScrollView | null, offset: number | undefined): void {
+  if (offset !== undefined) scrollView?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -86,6 +90,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  chosen: { borderColor: palette.text, backgroundColor: palette.text },
-  chosenLabel: { color: palette.card },
+  selected: { borderColor: palette.text, backgroundColor: palette.text },
+  selectedLabel: { color: palette.card },
 }));

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -15,6 +15,9 @@ import { BottomClearance } from './Screen';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
+/** The distance beyond the viewport, in points, within which rows are rendered. */
+const DRAW_DISTANCE = 250;
+
 interface Props<T> {
   query: LivePage<T>;
   keyOf(item: T): string;
@@ -27,9 +30,13 @@ interface Props<T> {
 /** A paged list that fills a `Screen` with `scroll={false}`. */
 export function LiveList<T>({ query, keyOf, renderItem, header, empty }: Props<T>): ReactElement {
   const clearance = useContext(BottomClearance);
-  const blockStyle = [useContext(ContentColumnContext), styles.block];
+  const contentColumn = useContext(ContentColumnContext);
+  // The first frame waits only for the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const blockStyle = [contentColumn, styles.block];
   const rows = query.error ? [] : (query.data ?? []);
   const hasNextPage = query.hasMore && rows.length > 0 && !query.isAutoLoadPaused;
+  const isLoadingMore = query.isLoadingMore && rows.length > 0;
   // On the web an unfocused screen has `display: none`, where FlashList would measure every row
   // as 0 × 0 and corrupt its layout. `Freeze` defers rendering and measuring until it is shown.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
@@ -38,6 +45,7 @@ export function LiveList<T>({ query, keyOf, renderItem, header, empty }: Props<T
       <FlashList
         tabIndex={0}
         data={rows}
+        drawDistance={drawDistance}
         keyExtractor={keyOf}
         renderItem={({ item }) => <View style={blockStyle}>{renderItem(item)}</View>}
         ListHeaderComponent={header ? <View style={blockStyle}>{header}</View> : null}
@@ -47,8 +55,8 @@ export function LiveList<T>({ query, keyOf, renderItem, header, empty }: Props<T
           </View>
         }
         ListFooterComponent={
-          <View style={(hasNextPage || query.isAutoLoadPaused) && blockStyle}>
-            {hasNextPage && <Skeleton rows={1} />}
+          <View style={(isLoadingMore || query.isAutoLoadPaused) && blockStyle}>
+            {isLoadingMore && <Skeleton rows={1} />}
             {query.isAutoLoadPaused && <LoadMorePrompt onPress={query.loadMore} />}
           </View>
         }

@@ -14,13 +14,15 @@ interface Props {
 
 export function Row({ gap = 'sm', wrap, spread, style, children }: Props): ReactElement {
   return (
-    <View
-      style={[styles.row, { gap: space[gap] }, wrap && styles.wrap, spread && styles.spread, style]}
-    >
+    <View style={[styles.row, gapStyles[gap], wrap && styles.wrap, spread && styles.spread, style]}>
       {children}
     </View>
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

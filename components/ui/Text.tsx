@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { TextProps, TextStyle } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 import type { Tone } from '@/constants/palette';
 import { typeScale, type TextVariant } from '@/constants/type';
-import { usePalette } from '@/contexts/theme';
+import { createToneStyles, themedStyles } from '@/contexts/theme';
 
 /** The number of `display` characters that fit inside a card on a 320-point window. */
 const MAX_DISPLAY_LENGTH = 14;
@@ -17,19 +16,34 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', soft, tone, style, ...props }: Props): ReactElement {
-  const palette = usePalette();
-  const defaultColor = soft ? palette.soft : palette.text;
-  const color = tone ? palette.tones[tone].ink : defaultColor;
-  const typeStyle = variant === 'display' ? getDisplayStyle(props.children) : typeScale[variant];
-  return <PaperText {...props} style={[typeStyle, { color }, style]} />;
+  const styles = useStyles();
+  const toneStyles = useToneStyles();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles.text,
+        styles[variant],
+        variant === 'display' && getFittedDisplayStyle(props.children),
+        soft && styles.soft,
+        tone && toneStyles[tone],
+        style,
+      ]}
+    />
+  );
 }
 
 /** Reduces `fontSize` for a long amount, which must not wrap between its digits. */
-function getDisplayStyle(text: ReactNode): TextStyle {
-  const { display } = typeScale;
-  if (typeof text !== 'string' || text.length <= MAX_DISPLAY_LENGTH) return display;
-  return {
-    ...display,
-    fontSize: Math.floor((display.fontSize * MAX_DISPLAY_LENGTH) / text.length),
-  };
+function getFittedDisplayStyle(text: ReactNode): TextStyle | undefined {
+  if (typeof text !== 'string' || text.length <= MAX_DISPLAY_LENGTH) return undefined;
+  return { fontSize: Math.floor((typeScale.display.fontSize * MAX_DISPLAY_LENGTH) / text.length) };
 }
+
+const useStyles = themedStyles((palette) => ({
+  ...typeScale,
+  // A name in a right-to-left script must not reverse the line that contains it.
+  text: { color: palette.text, textAlign: 'left', writingDirection: 'ltr' },
+  soft: { color: palette.soft },
+}));
+
+const useToneStyles = createToneStyles(({ ink }) => ({ color: ink }));

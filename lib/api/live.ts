@@ -35,14 +35,14 @@ export interface Live<Data> {
 
 export interface LivePage<Row> extends Live<Row[]> {
   hasMore: boolean;
+  /** True from an increase of the limit until its first snapshot. False while offline. */
+  isLoadingMore: boolean;
   /** If true, call `loadMore` only on an explicit press, not on scrolling. */
   isAutoLoadPaused?: boolean;
   loadMore(): void;
 }
 
 export interface ResizablePage<Row> extends LivePage<Row> {
-  /** True from an increase of the limit until its first snapshot. False while offline. */
-  isLoadingMore: boolean;
   loadUpTo(rowCount: number): void;
 }
 

@@ -19,16 +19,21 @@ focusManager.setEventListener((setFocused) => {
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { retry: 1, structuralSharing: keepUnchanged },
+      queries: { retry: 1, structuralSharing: shareUnchangedData },
       // By default an offline mutation would wait, and run by itself on reconnecting.
       mutations: { networkMode: 'always' },
     },
   });
 }
 
-/** Matches rows by id, not by position, so that one changed request redraws one row. */
-function keepUnchanged(before: unknown, after: unknown): unknown {
-  if (!Array.isArray(before) || !Array.isArray(after)) return replaceEqualDeep(before, after);
-  const known = new Map(before.map((row: { id?: string }) => [row.id, row]));
-  return after.map((row: { id?: string }) => replaceEqualDeep(known.get(row.id), row));
+/** Matches rows by `id`, not by index, so that one changed request rerenders one row. */
+function shareUnchangedData(previous: unknown, next: unknown): unknown {
+  if (!Array.isArray(previous) || !Array.isArray(next)) return replaceEqualDeep(previous, next);
+  const previousById = new Map(previous.map((row: { id?: string }) => [row.id, row]));
+  const rows = next.map((row: { id?: string }, index) =>
+    replaceEqualDeep(row.id === undefined ? previous[index] : previousById.get(row.id), row),
+  );
+  const isUnchanged =
+    rows.length === previous.length && rows.every((row, index) => row === previous[index]);
+  return isUnchanged ? previous : rows;
 }

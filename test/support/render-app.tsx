@@ -3,7 +3,7 @@ import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
 import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
 import { Linking } from 'react-native';
 import { App } from '@/app/App';
-import { fetchDeferred } from '@/components/deferred';
+import { loadSheet } from '@/components/ui/Sheet';
 import type { Person } from '@/dev/client/person';
 import { createEmulatedServices } from '@/dev/emulated-services';
 import { testStack } from '@/dev/stack/local-stacks';
@@ -15,7 +15,7 @@ export const services = createEmulatedServices(testStack);
 // Jest transforms a module when it is first loaded, which must not delay the app's own timers.
 beforeAll(async () => {
   await import('@/app/signed-in-chunk');
-  await fetchDeferred();
+  await loadSheet();
 });
 
 /** Launches the whole app from a link to `path`, signed in as `person` unless that is null. */

@@ -8,6 +8,7 @@ export function createStaticPage<Row>(rows: Row[]): LivePage<Row> {
     isCurrent: true,
     updatedAt: null,
     hasMore: false,
+    isLoadingMore: false,
     retry: () => undefined,
     loadMore: () => undefined,
   };

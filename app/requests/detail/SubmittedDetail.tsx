@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FilePane } from '@/components/files/FilePane';
 import { FileStrip } from '@/components/files/FileStrip';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -99,17 +100,19 @@ export function SubmittedDetail({ request, onBack, onReviewed }: Props): ReactEl
         {hasFiles && !canShowAside && fileStrip}
         <FieldsCard request={request} />
       </Section>
-      <Section title={t('requests.timeline.title')}>
-        <QueryState query={log} skeletonRows={2}>
-          {() => <Timeline request={request} events={events} />}
-        </QueryState>
-        <Button
-          variant="link"
-          icon={MessageSquarePlus}
-          label={t('requests.comment.open')}
-          onPress={() => openDialog('comment')}
-        />
-      </Section>
+      <BelowFold>
+        <Section title={t('requests.timeline.title')}>
+          <QueryState query={log} skeletonRows={2}>
+            {() => <Timeline request={request} events={events} />}
+          </QueryState>
+          <Button
+            variant="link"
+            icon={MessageSquarePlus}
+            label={t('requests.comment.open')}
+            onPress={() => openDialog('comment')}
+          />
+        </Section>
+      </BelowFold>
       {dialog && (
         <ActionDialog {...dialog} onClose={() => setDialog(null)} onReviewed={onReviewed} />
       )}

@@ -92,6 +92,8 @@ export const editor = {
     scan: 'Scan',
     openAdvances: 'Open advances',
     openSince: 'To settle since {{day}}',
+    showMore: 'Show {{count}} more',
+    showFewer: 'Show fewer',
     toSettle_one: 'Advance to settle',
     toSettle_other: 'Advances to settle',
   },
