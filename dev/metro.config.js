@@ -1,9 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
-const { transformer } = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
-config.transformer.getTransformOptions = transformer.getTransformOptions;
 
 module.exports = config;
