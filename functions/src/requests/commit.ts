@@ -100,9 +100,19 @@ function writeRequest(tx: Transaction, before: RequestVersion, request: Submitte
     tx.create(ref, toStored(request));
     return;
   }
-  const draftOnlyKeys = Object.keys(before.request ?? {}).filter((key) => !(key in request));
-  const deletions = Object.fromEntries(draftOnlyKeys.map((key) => [key, FieldValue.delete()]));
-  tx.update(ref, { ...deletions, ...toStored(request) }, { lastUpdateTime: before.updateTime });
+  // `revision` is always written, because Firestore rejects an update with no fields.
+  const fields = { ...getChangedFields(before.request, request), revision: request.revision };
+  tx.update(ref, toStored(fields), { lastUpdateTime: before.updateTime });
+}
+
+/** Compares by identity, and deletes the fields that `next` lacks, such as a draft's typed text. */
+function getChangedFields(previous: object | null, next: object): object {
+  const previousValues = new Map(Object.entries(previous ?? {}));
+  const removedKeys = [...previousValues.keys()].filter((key) => !(key in next));
+  return Object.fromEntries([
+    ...removedKeys.map((key) => [key, FieldValue.delete()]),
+    ...Object.entries(next).filter(([key, value]) => value !== previousValues.get(key)),
+  ]);
 }
 
 function writeEvent(tx: Transaction, event: LogEvent): void {
