@@ -29,10 +29,10 @@ export const rerouteRequests = onDocumentWritten(
       (stored) => stored && fromStored<Member>(stored),
     );
     if (!after) return;
+    const queries = await listAffectedQueries(before, after);
+    if (queries.length === 0) return;
     const mailBatch = { id, orgId: after.orgId, now: Date.now(), isDeferred: true };
-    for (const query of await listAffectedQueries(before, after)) {
-      await rerouteQueryResults(query, mailBatch);
-    }
+    for (const query of queries) await rerouteQueryResults(query, mailBatch);
     await queueDeferredMail(mailBatch);
   },
 );
