@@ -8,6 +8,7 @@ import { themedStyles } from '@/contexts/theme';
 
 import { ButtonRow } from './Button';
 import { ContentColumnContext } from './content-column';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FAB_HEIGHT } from './Fab';
 import { OfflineStrip } from './OfflineStrip';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
@@ -102,6 +103,7 @@ export function Screen({
             <View style={[contentColumn, styles.buttons]}>
               <ButtonRow>{footer}</ButtonRow>
             </View>
+            <DoubleTapGuard />
           </View>
         )}
       </KeyboardAvoidingView>
