@@ -3,6 +3,7 @@ import { createURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { FocusRing } from '@/components/ui/FocusRing';
 import { Overlays } from '@/components/ui/Overlays';
@@ -11,6 +12,7 @@ import { useNavigationTheme } from '@/contexts/theme';
 import { useSessionSync } from '@/lib/session/use-session-sync';
 import { phaseOf, useSession } from '@/lib/stores/session';
 
+import { getAddressBarPath } from './address-bar';
 import { deferSignedIn, useLoadSignedInChunk } from './defer-signed-in';
 import { AppLock } from './lock/AppLock';
 import { Navigation } from './navigation';
@@ -32,13 +34,14 @@ export function Shell(): ReactElement | null {
   return (
     <>
       <BackgroundSync />
-      <ActionSheetProvider>
+      <ActionSheetProvider useNativeDriver={Platform.OS !== 'web'}>
         <Navigation
           theme={theme}
           linking={{
             enabled: true,
             prefixes: [createURL('/'), settings.webUrl],
             config: { initialRouteName: 'Tabs' },
+            getPathFromState: getAddressBarPath,
           }}
           documentTitle={{ formatter: () => t('terms.appName') }}
           onReady={SplashScreen.hide}

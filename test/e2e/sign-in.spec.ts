@@ -56,6 +56,18 @@ test('a request link survives sign-in and a reload', async ({ open }) => {
   await expect(new RequestPage(page).summary).toContainText('Trade fair');
 });
 
+test('a request link survives a reload of the sign-in screen', async ({ open }) => {
+  const { manager, employee } = await createCompany();
+  const request = await submit(employee, { type: 'advance', title: 'Trade fair' });
+  const form = new SignInPage(await open(null, getRequestPath(request)));
+  await expect(form.getButton('Sign in')).toBeVisible();
+
+  await form.page.reload();
+  await form.signIn(manager);
+
+  await expect(new RequestPage(form.page).summary).toContainText('Trade fair');
+});
+
 for (const [path, heading] of [
   ['/settings', 'Settings'],
   ['/activity', 'Activity'],
