@@ -117,12 +117,24 @@ test('scan: a failed reading leaves the form unchanged', async ({ open }) => {
   const { waitForRoute } = await interceptNextRequest(editor.page, ENDPOINTS.readReceipt);
   await editor.attach(await createPdfFile('cafe.pdf', US_CAFE));
   await expect(editor.text(READING_MESSAGE)).toBeVisible();
+  const route = await waitForRoute();
 
-  await (await waitForRoute()).abort();
+  await editor.page.route(ENDPOINTS.readReceipt, (retry) => retry.abort());
+  await route.abort();
 
   await expect(editor.text(READING_MESSAGE)).toBeHidden();
   await expect(editor.field('amount')).toBeEmpty();
   await expect(editor.page.getByRole('alert')).toHaveCount(0);
+});
+
+test('scan: a reading that gets no response is requested again', async ({ open }) => {
+  const editor = new EditorPage(await open(await createAdmin(), NEW_REQUEST_PATH));
+  const { waitForRoute } = await interceptNextRequest(editor.page, ENDPOINTS.readReceipt);
+  await editor.attach(await createPdfFile('cafe.pdf', US_CAFE));
+
+  await (await waitForRoute()).abort('timedout');
+
+  await expect(editor.field('amount')).toHaveValue('18.45');
 });
 
 test('scan: a receipt attached offline is read after reconnecting', async ({ open }) => {
