@@ -6,14 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { authenticateOwner, setLockEnabled, useLockSetting } from '@/lib/stores/app-lock';
+import {
+  authenticateOwner,
+  isLockEnabled,
+  setLockEnabled,
+  useLockSetting,
+} from '@/lib/stores/app-lock';
 import { useMember } from '@/lib/stores/session';
 import { toast } from '@/lib/stores/toast';
 
 export function AppLockSection(): ReactElement {
   const { t } = useTranslation();
   const { id } = useMember();
-  const isEnabled = useLockSetting(({ userIds = [] }) => userIds.includes(id));
+  const isEnabled = useLockSetting((setting) => isLockEnabled(setting, id) ?? false);
 
   async function enableLock(): Promise<void> {
     if (!(await isEnrolledAsync())) return toast(t('accounts.lock.unavailable'), 'orange');

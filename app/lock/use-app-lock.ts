@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { type Instant, MINUTE_MS } from '@/domain/days';
-import { authenticateOwner, useLockSetting } from '@/lib/stores/app-lock';
+import { authenticateOwner, isLockEnabled, useLockSetting } from '@/lib/stores/app-lock';
 import { useSession } from '@/lib/stores/session';
 
 // On Android the camera and the file picker move the app to the background.
@@ -17,7 +17,7 @@ interface AppLockState {
 
 export function useAppLock(): AppLockState {
   const user = useSession((session) => session.user);
-  const isEnabled = useLockSetting(({ userIds }) => (user ? userIds?.includes(user.uid) : false));
+  const isEnabled = useLockSetting((setting) => (user ? isLockEnabled(setting, user.uid) : false));
   const [isAuthenticated, setIsAuthenticated] = useState(false);
   const [isForeground, setIsForeground] = useState(true);
 

@@ -19,9 +19,10 @@ export async function openDrafts(
   useDrafts.setState({ owner });
 
   const prefix = draftPrefix(owner);
-  const stopWatching = watchOtherTabs((key, text) => {
+  const stopWatching = watchOtherTabs((key, json) => {
     if (!key.startsWith(prefix)) return;
-    if (text) showSaved(parseDraft(text));
+    const draft = json && parseDraft(json);
+    if (draft) showSaved(draft);
     else setEntry('drafts', key.slice(prefix.length));
   });
   const stopSyncing = whileInUse(() => startEngine(services));

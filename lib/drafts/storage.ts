@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { reportError } from '../crash-reports/crash-reports';
 import { setEntry, useDrafts } from '../stores/drafts';
 import type { LocalDraft, Owner } from './local-draft';
 
@@ -14,13 +15,20 @@ export async function keysUnder(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-export function parseDraft(text: string): LocalDraft {
-  return JSON.parse(text) as LocalDraft;
+/** Returns null if `json` is corrupt, so that one entry cannot block the app and the other drafts. */
+export function parseDraft(json: string): LocalDraft | null {
+  try {
+    return JSON.parse(json) as LocalDraft;
+  } catch {
+    // The `SyntaxError` is not reported, because its message quotes the user's text.
+    reportError(new Error(`A stored draft of length ${json.length} is not valid JSON`));
+    return null;
+  }
 }
 
 export async function readDrafts(owner: Owner): Promise<LocalDraft[]> {
   const entries = await AsyncStorage.multiGet(await keysUnder(draftPrefix(owner)));
-  return entries.flatMap(([, text]) => (text ? [parseDraft(text)] : []));
+  return entries.flatMap(([, json]) => (json ? (parseDraft(json) ?? []) : []));
 }
 
 /** A photo may finish being prepared after its owner has signed out. It is saved, but not shown. */

@@ -135,3 +135,16 @@ test('offline: a draft that the device cannot store is not shown as saved', asyn
   await editor.saveDraft();
   await expect(editor.text('Reimbursement · Saved on this device')).toBeVisible();
 });
+
+test('offline: a corrupt stored draft does not block the editor', async ({ open }) => {
+  const { employee, orgId } = await createCompany();
+  const page = await open(employee);
+  const editor = new EditorPage(page);
+  const key = `drafts/v1/${employee.id}/${orgId}/corrupt`;
+  await page.evaluate((storageKey) => localStorage.setItem(storageKey, '{"id":'), key);
+
+  await page.reload();
+  await editor.button('New').click();
+
+  await expect(editor.field('title')).toBeVisible();
+});

@@ -22,6 +22,7 @@ let admin: Person;
 beforeEach(async () => {
   jest.mocked(isEnrolledAsync).mockResolvedValue(true);
   setBiometricResult(true);
+  useLockSetting.setState({ userIds: [] }, true);
   admin = await createAdmin();
   await renderApp(admin, '/settings');
   await screen.findByText(admin.email);
@@ -65,6 +66,17 @@ test('the lock is not enabled if the biometric prompt is cancelled', async () =>
   setBiometricResult(false);
   await setLockSwitch(true);
   expect(useLockSetting.getState().userIds).not.toContain(admin.id);
+});
+
+test('an unreadable setting locks the app', async () => {
+  await screen.unmountAsync();
+  await AsyncStorage.setItem('app-lock', '{"state":');
+  await useLockSetting.persist.rehydrate();
+  setBiometricResult(false);
+
+  await renderApp(admin);
+
+  expect(await screen.findByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
 });
 
 describe('with the lock enabled', () => {
