@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { reread } from '@/dev/client/requests';
 import { paths } from '@/domain/paths';
@@ -60,4 +61,18 @@ test('Pay many pays the selected requests', async () => {
 
   await screen.findByText('2 of 2 marked as paid');
   expect(await company.finance.list(paths.payouts(company.orgId))).toHaveLength(2);
+});
+
+test('the system back action in the review of Pay many keeps the selection', async () => {
+  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  const company = await createCompany();
+  await submitAndApprove(company, { type: 'advance', amountMinor: 10_000 });
+  await renderApp(company.finance, '/finance/pay');
+  await pressButton('Select all');
+  await pressButton('Continue');
+  await screen.findByText('Review payouts');
+
+  await act(async () => addListenerSpy.mock.calls.findLast(([, listener]) => listener()));
+
+  expect(await screen.findByText('1 selected · $100.00')).toBeOnTheScreen();
 });

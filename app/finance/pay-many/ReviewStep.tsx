@@ -25,7 +25,6 @@ import type { PayableSelection } from '@/lib/api/payouts';
 import { useCsvExport } from '@/lib/exports/use-csv-export';
 import { moneyText } from '@/lib/format';
 import { submitForm, useCheckedForm } from '@/lib/hooks/use-checked-form';
-import { useHardwareBack } from '@/lib/hooks/use-hardware-back';
 import { useLeaveGuard } from '@/lib/hooks/use-leave-guard';
 import { today } from '@/lib/locale';
 import { confirmDiscard } from '@/lib/stores/confirm';
@@ -53,7 +52,6 @@ export function ReviewStep({ payable, onBack, onPay }: Props): ReactElement {
     reference: '',
   });
   const { isDirty } = useFormState({ control: form.control });
-  useLeaveGuard(isDirty);
 
   const { requests, openAdvances, submitters, excludedCount } = payable;
   const namedPlan = planPayouts(requests, openAdvances, { offsetUnnamed: false });
@@ -65,8 +63,7 @@ export function ReviewStep({ payable, onBack, onPay }: Props): ReactElement {
     if (!isDirty || (await confirmDiscard())) onBack();
   }
 
-  // Android's back button would otherwise close the route and discard the selection.
-  useHardwareBack(true, goBack);
+  useLeaveGuard(isDirty, goBack);
 
   async function exportTransfers(details: PayoutDetails): Promise<void> {
     exportCsv({ kind: 'transfers', payouts, details, submitters });
