@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { approve, submit, withdraw } from '../client/requests';
+import { openActionMenu } from './action-menu';
 import type { Staff } from './view';
 
 const INVITE_ROWS = [
@@ -15,6 +16,14 @@ export function enterEmail(page: Page): Promise<void> {
 
 export function pasteInviteRows(page: Page): Promise<void> {
   return page.getByRole('textbox', { name: 'Paste rows' }).fill(INVITE_ROWS);
+}
+
+export function openAttachMenu(page: Page): Promise<void> {
+  return openActionMenu(page.getByRole('button', { name: /^Add receipt/ }));
+}
+
+export function openRequestMenu(page: Page): Promise<void> {
+  return openActionMenu(page.getByRole('button', { name: 'More actions' }));
 }
 
 export function openPeriodDialog(page: Page): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { approve, submit } from '@/dev/client/requests';
+import { waitForActionMenu } from '@/dev/views/action-menu';
 import type { SubmittedRequest } from '@/domain/requests/request';
 import { expect, test } from '@/test/support/browser';
 import { type Company, createCompany } from '@/test/support/company';
@@ -190,8 +191,8 @@ test('wide: a menu is operated by keyboard', async ({ open }) => {
   const page = await open(company.manager, `/inbox?selected=${hotelRequest.id}`, DESKTOP);
   const button = page.getByRole('button', { name: 'More actions' });
   await button.press('Enter');
+  await waitForActionMenu(page);
 
-  await page.getByRole('button', { name: 'Approve with a note' }).click({ trial: true });
   await page.getByRole('button', { name: 'Approve with a note' }).press('Enter');
 
   await expect(page.getByRole('textbox', { name: 'Comment' })).toBeFocused();
@@ -201,8 +202,7 @@ test('wide: Escape closes a menu and returns the focus to its button', async ({ 
   const page = await open(company.manager, `/inbox?selected=${hotelRequest.id}`, DESKTOP);
   const button = page.getByRole('button', { name: 'More actions' });
   await button.press('Enter');
-  // Waits for the opening animation, during which the menu ignores input.
-  await page.getByRole('button', { name: 'Cancel' }).click({ trial: true });
+  await waitForActionMenu(page);
 
   await page.keyboard.press('Escape');
 

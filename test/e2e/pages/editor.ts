@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { openActionMenu } from '@/dev/views/action-menu';
+
 interface Typed {
   type?: 'reimbursement' | 'advance';
   amount?: string;
@@ -61,9 +63,7 @@ export class EditorPage {
   async openPicker(source = 'Choose a file') {
     // Registered first, because Playwright enables the interception asynchronously.
     const chooser = this.page.waitForEvent('filechooser');
-    await this.button(/^Add (receipt|document)/).click();
-    // Waits for the opening animation, during which the menu ignores input.
-    await this.button(source).click({ trial: true });
+    await openActionMenu(this.button(/^Add (receipt|document)/));
     await this.button(source).click();
     return chooser;
   }

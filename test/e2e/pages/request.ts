@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { openActionMenu } from '@/dev/views/action-menu';
+
 export function getRequestPath({ id }: { id: string }): string {
   return `/requests/${id}`;
 }
@@ -56,7 +58,7 @@ export class RequestPage {
   }
 
   async selectMenuItem(name: string): Promise<void> {
-    await this.getButton('More actions').click();
+    await openActionMenu(this.getButton('More actions'));
     await this.getButton(name).click();
   }
 
