@@ -1,15 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Banknote from 'lucide-react-native/icons/banknote';
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import Check from 'lucide-react-native/icons/check';
-import Inbox from 'lucide-react-native/icons/inbox';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ACTION_ICONS } from '@/components/requests/action-icons';
 import { CommentBubble } from '@/components/requests/CommentBubble';
 import { dotted } from '@/components/requests/wording';
 import { Card } from '@/components/ui/Card';
@@ -17,21 +10,10 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import type { Tone } from '@/constants/palette';
 import { themedStyles } from '@/contexts/theme';
-import type { ActivityEntry, ActivityKind } from '@/domain/activity/activity';
+import type { ActivityEntry } from '@/domain/activity/activity';
 import type { Instant } from '@/domain/days';
 import { agoText, moneyText } from '@/lib/format';
-
-const APPEARANCE_BY_KIND: Record<ActivityKind, { icon: LucideIcon; tone: Tone }> = {
-  review_requested: { icon: Inbox, tone: 'gold' },
-  reminded: { icon: BellRing, tone: 'orange' },
-  approved: { icon: Check, tone: 'green' },
-  rejected: { icon: X, tone: 'red' },
-  changes_requested: { icon: PencilLine, tone: 'orange' },
-  paid: { icon: Banknote, tone: 'navy' },
-  commented: { icon: MessageSquareText, tone: 'grey' },
-};
 
 interface Props {
   entry: ActivityEntry;
@@ -45,7 +27,7 @@ export function ActivityCard({ entry, now, isUnread, isSelected, onOpen }: Props
   const { t } = useTranslation();
   const styles = useStyles();
   const { kind, submitterName, actorName, comment, amountMinor, offsetMinor, currency } = entry;
-  const { icon, tone } = APPEARANCE_BY_KIND[kind];
+  const { icon, tone } = ACTION_ICONS[kind];
   const isReviewPrompt = kind === 'review_requested' || kind === 'reminded';
   const attribution = isReviewPrompt
     ? t('activity.from', { name: submitterName })

@@ -1,19 +1,13 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { ActionIcon } from '@/components/requests/action-icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import type { Tone } from '@/constants/palette';
 import { themedStyles } from '@/contexts/theme';
 
-export interface StepLook {
-  icon: LucideIcon;
-  tone: Tone;
-}
-
-export interface StepContent extends StepLook {
+export interface StepContent extends ActionIcon {
   title: string;
   caption: string;
 }
@@ -36,7 +30,7 @@ export function TimelineStep({
   return (
     <View role="listitem" style={styles.step}>
       <View style={styles.rail}>
-        <IconTile icon={icon} tone={tone} size={38} />
+        <IconTile icon={icon} tone={tone} />
         {continues && <View style={styles.line} />}
       </View>
       <View style={[styles.body, continues && styles.spaced]}>
