@@ -22,13 +22,21 @@ export async function serveWebBuild(stack: LocalStack): Promise<void> {
   await requireFreePorts([stack.ports.web]);
   const outputDirectory = path.join(stack.folder, 'web');
   await exportIfStale(outputDirectory);
-  await serveDirectory(outputDirectory, stack.host, stack.ports.web);
+  // Compressing 4 MB for every browser context would only slow the journeys down.
+  await serveDirectory(outputDirectory, {
+    host: stack.host,
+    port: stack.ports.web,
+    isCompressed: false,
+  });
 }
 
 /** Serves a web export as docs/deployment.md describes, and returns its origin. */
-export async function serveDirectory(root: string, host: string, port: number): Promise<string> {
+export async function serveDirectory(
+  root: string,
+  { host, port, isCompressed }: { host: string; port: number; isCompressed: boolean },
+): Promise<string> {
   const server = express()
-    .use(compression())
+    .use(compression({ filter: () => isCompressed }))
     .use('/_expo', express.static(path.join(root, '_expo'), { immutable: true, maxAge: '1y' }))
     .use(express.static(root))
     .use((_request, response) => response.sendFile('index.html', { root }))
