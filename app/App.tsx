@@ -15,7 +15,7 @@ import { Shell } from './Shell';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [queryClient] = useState(createQueryClient);
-  const { theme } = useThemePreference();
+  const theme = useThemePreference((state) => state.theme);
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>

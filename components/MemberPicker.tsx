@@ -13,14 +13,17 @@ import { space } from '@/constants/layout';
 import type { Member } from '@/domain/organization/member';
 import { useMemberPage } from '@/lib/api/members';
 
-interface Props {
-  title: string;
+export interface MemberCriteria {
   /** Ids of members to exclude. */
-  exceptIds: string[];
+  exceptIds?: string[];
   /** Also excludes the members for whom this returns false. */
   isOffered?(member: Member): boolean;
   /** Lets a search also find deactivated and former members. */
   includeInactive?: boolean;
+}
+
+interface Props extends MemberCriteria {
+  title: string;
   onChoose(memberId: string): void;
   onClose(): void;
   /** Another button, beside Cancel. */
@@ -30,7 +33,7 @@ interface Props {
 /** Finds one member, in an organization of any size. */
 export function MemberPicker({
   title,
-  exceptIds,
+  exceptIds = [],
   isOffered,
   includeInactive = false,
   onChoose,

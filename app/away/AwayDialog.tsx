@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormDialog } from '@/components/FormDialog';
+import { MemberField } from '@/components/MemberField';
 import { DayField } from '@/components/ui/DayField';
 import { Text } from '@/components/ui/Text';
-import { type Absence, absenceInputSchema } from '@/domain/organization/absence';
+import { type Absence, absenceInputSchema, isValidDelegate } from '@/domain/organization/absence';
 import type { Member } from '@/domain/organization/member';
 import { useCommand } from '@/lib/api/commands';
 import { dayText } from '@/lib/format';
 import { submitForm, useCheckedForm } from '@/lib/hooks/use-checked-form';
 import { today } from '@/lib/locale';
 import { toast } from '@/lib/stores/toast';
-
-import { DelegateField } from './DelegateField';
 
 interface Props {
   member: Member;
@@ -46,12 +45,13 @@ export function AwayDialog({ member, absence, message, onClose }: Props): ReactE
       onClose={onClose}
     >
       <Text soft>{message}</Text>
-      <DelegateField
+      <MemberField
         control={form.control}
         name="delegateId"
         label={t('accounts.away.delegate')}
         hint={t('accounts.away.delegateHint')}
-        member={member}
+        pickerTitle={t('accounts.away.chooseDelegate')}
+        isOffered={(candidate) => isValidDelegate(member, candidate)}
       />
       <DayField
         control={form.control}

@@ -18,7 +18,7 @@ interface Props {
 /** Renders nothing unless the member has an open advance or the draft already names one. */
 export function AdvanceField({ start, form }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const advances = useMyOpenAdvances().data ?? [];
+  const { data: advances = [] } = useMyOpenAdvances();
   const { advanceId } = start.form;
   if (advances.length === 0 && advanceId === '') return null;
 

@@ -6,6 +6,7 @@ import type { ScrollView } from 'react-native';
 
 import { FilePane } from '@/components/files/FilePane';
 import { FormProblem } from '@/components/FormProblem';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { ChoicePills } from '@/components/ui/ChoicePills';
 import { IconButton } from '@/components/ui/IconButton';
@@ -136,8 +137,10 @@ export function Editor({ start, request }: Props): ReactElement {
       )}
       <Receipts start={start} form={form} files={files} attach={attach} />
       <Details start={start} form={form} today={today} sentBack={sentBack} />
-      <RoutePreview start={start} sentBack={sentBack} />
-      {sentBack && <SentBackNote request={sentBack} edited={!!start.edited} />}
+      <BelowFold>
+        <RoutePreview start={start} sentBack={sentBack} />
+        {sentBack && <SentBackNote request={sentBack} edited={!!start.edited} />}
+      </BelowFold>
     </Screen>
   );
 }

@@ -66,7 +66,8 @@ interface RowProps {
 /** Takes only primitives and stable references, so a change to one row rerenders no other card. */
 function WaitingRow({ request, now, selected, checked, onOpen, onCheck }: RowProps): ReactElement {
   const { t } = useTranslation();
-  const name = findDelegation(useMember(), request, now)?.approverName;
+  const member = useMember();
+  const name = findDelegation(member, request, now)?.approverName;
   return (
     <QueueCard
       request={request}

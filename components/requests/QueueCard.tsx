@@ -25,8 +25,9 @@ interface Props extends CardInteraction {
 /** A request that awaits a review or a payout, with its submitter, amount, age and warnings. */
 export function QueueCard({ request, subtitle, ageMs, tag, ...interaction }: Props): ReactElement {
   const { t } = useTranslation();
+  const member = useMember();
   const { submitterName, title, neededBy } = request;
-  const warnings = listVisibleWarnings(useMember(), request);
+  const warnings = listVisibleWarnings(member, request);
   const warningLabels = unique(warnings.map(({ kind }) => t(`requests.warning.label.${kind}`)));
   const hasPills = neededBy !== null || warningLabels.length > 0 || tag !== undefined;
 

@@ -111,3 +111,14 @@ test('finance: a payout correction is appended to the timeline', async ({ open }
 
   await expect(detail.events).toHaveText([/Submitted/, /Approved/, /Paid/, /TX-4471/]);
 });
+
+test('Home lists two open advances until the rest are requested', async ({ open }) => {
+  const company = await createCompany();
+  for (const amountMinor of [100, 200, 300]) await submitAndPayAdvance(company, amountMinor);
+  const home = new FinancePage(await open(company.employee));
+  await expect(home.getButton(/To settle since/)).toHaveCount(2);
+
+  await home.getButton('Show 1 more').click();
+
+  await expect(home.getButton(/To settle since/)).toHaveCount(3);
+});

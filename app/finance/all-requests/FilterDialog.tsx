@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MemberField } from '@/components/MemberField';
 import { Button } from '@/components/ui/Button';
 import { DayField } from '@/components/ui/DayField';
 import { Dialog } from '@/components/ui/Dialog';
@@ -17,8 +18,6 @@ import {
 import { REQUEST_TYPES, SUBMITTED_STATUSES } from '@/domain/requests/request';
 import { today } from '@/lib/locale';
 import { useOrganization } from '@/lib/stores/session';
-
-import { MemberFilterField } from './MemberFilterField';
 
 type FilterForm = Partial<Record<FilterName, string>>;
 
@@ -63,8 +62,14 @@ export function FilterDialog({ filters, onApply, onClose }: Props): ReactElement
       <SelectField {...getFieldProps('status')} options={[anyOption, ...statusOptions]} />
       <SelectField {...getFieldProps('type')} options={[anyOption, ...typeOptions]} />
       <SelectField {...getFieldProps('category')} options={[anyOption, ...categoryOptions]} />
-      <MemberFilterField {...getFieldProps('submitterId')} />
-      <MemberFilterField {...getFieldProps('approverId')} />
+      {(['submitterId', 'approverId'] as const).map((name) => (
+        <MemberField
+          key={name}
+          {...getFieldProps(name)}
+          includeInactive
+          emptyLabel={t('finance.filters.anyone')}
+        />
+      ))}
       <FieldRow>
         <DayField {...getFieldProps('from')} max={today()} />
         <DayField {...getFieldProps('to')} max={today()} />

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCategoryName } from '@/components/finance/format';
+import { useMemberName } from '@/components/use-member-name';
 import type { FilterName, RequestFilters } from '@/domain/reports/request-filters';
 import { dayText } from '@/lib/format';
 import { useOrganization } from '@/lib/stores/session';
 
 import { FilterChip } from './FilterChip';
-import { useMemberName } from './use-member-name';
 
 interface Props {
   name: FilterName;

@@ -7,6 +7,7 @@ export const common = {
   retry: 'Try again',
   loading: 'Loading',
   choose: 'Choose…',
+  unknownPerson: 'someone unknown',
   chooseRequest: 'Requests open here',
   tabWithBadge: '{{label}}, {{badge}}',
   clearSearch: 'Clear',

@@ -28,7 +28,6 @@ export const finance = {
     from: 'Submitted from',
     to: 'Submitted until',
     unknownCategory: 'Unknown category',
-    unknownPerson: 'someone unknown',
     tag: {
       submitterId: 'By {{name}}',
       approverId: 'Waiting on {{name}}',

@@ -7,5 +7,5 @@ export function useMemberName(memberId: string | undefined): string {
   const { t } = useTranslation();
   const { data: member } = useMemberById(memberId ?? null);
   if (member === undefined) return '…';
-  return member?.displayName ?? t('finance.filters.unknownPerson');
+  return member?.displayName ?? t('common.unknownPerson');
 }
