@@ -4,6 +4,7 @@ import {
   type CollectionReference,
   type DocumentReference,
   getFirestore,
+  GrpcStatus,
   type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
@@ -14,6 +15,25 @@ import type { Path } from '@/domain/paths';
 const app = initializeApp();
 export const auth = getAuth(app);
 export const db = getFirestore(app);
+
+/**
+ * If contention aborts a transaction during a read, the SDK repeats the read in that closed
+ * transaction and treats the resulting error as permanent. As `ABORTED`, it makes `update` run again.
+ */
+export function runTransaction<Result>(
+  update: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return db.runTransaction(async (tx) => {
+    try {
+      return await update(tx);
+    } catch (error) {
+      if (!String(error).includes('Transaction is invalid or closed')) throw error;
+      throw Object.assign(new Error('The transaction was aborted', { cause: error }), {
+        code: GrpcStatus.ABORTED,
+      });
+    }
+  });
+}
 
 export function collection<Document extends object>(
   path: Path<Document>,

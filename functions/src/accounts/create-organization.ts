@@ -8,14 +8,14 @@ import { REQUEST_TYPES } from '@/domain/requests/request';
 import type { Call } from '../caller';
 import { logAdminChanges } from '../organization/administer';
 import { storeWorkflow } from '../organization/workflows';
-import { collection, db } from '../store';
+import { collection, runTransaction } from '../store';
 import { enrolMember, isRepeatedOperation, readEnrolment } from './enrolment';
 
 export function createOrganization(
   { name, currency, displayName }: CommandInput<'createOrganization'>,
   call: Call,
 ): Promise<CommandResult<'createOrganization'>> {
-  return db.runTransaction(async (tx) => {
+  return runTransaction(async (tx) => {
     const enrolment = await readEnrolment(call, tx);
     const { membership } = enrolment;
     if (membership && (await isRepeatedOperation(call, membership, tx)))

@@ -6,7 +6,7 @@ import { refuse } from '@/domain/problems';
 import type { Call } from '../caller';
 import { deleteDocuments } from '../delete-documents';
 import { discardDraft } from '../requests/delete-draft';
-import { auth, collection, db, doc, find, read, readExisting } from '../store';
+import { auth, collection, doc, find, read, readExisting, runTransaction } from '../store';
 import { readEnrolment } from './enrolment';
 import { ignoreUserNotFound } from './auth-errors';
 import { endMembership, revokeInvitesIfEmpty } from './membership';
@@ -22,7 +22,7 @@ export async function deleteAccount(_input: unknown, call: Call): Promise<void> 
   if ((await read(ref))?.signInsValidFrom === DELETED_ACCOUNT_CUTOFF) return;
   if (authTime * 1000 < call.now - MAX_SIGN_IN_AGE_MS) refuse('passwordNeeded');
 
-  const { orgIds } = await db.runTransaction(async (tx): Promise<Account> => {
+  const { orgIds } = await runTransaction(async (tx): Promise<Account> => {
     const enrolment = await readEnrolment(call, tx);
     await endMembership(call, enrolment, tx);
     return enrolment.account;

@@ -9,21 +9,21 @@ import { deleteDocuments } from '../delete-documents';
 import { queryInvites } from '../invites/queries';
 import { logAdminChanges } from '../organization/administer';
 import { checkAdminRemains, saveMember } from '../organization/directory';
-import { collection, db, find } from '../store';
+import { collection, find, runTransaction } from '../store';
 import { isRepeatedOperation, saveAccount, type Enrolment, readEnrolment } from './enrolment';
 
 export function setDisplayName(
   { displayName }: CommandInput<'setDisplayName'>,
   call: Call,
 ): Promise<void> {
-  return db.runTransaction(async (tx) => {
+  return runTransaction(async (tx) => {
     const { actor } = await stepOf(call, tx);
     saveMember({ ...actor, ...identityOf(displayName, actor.email) }, tx);
   });
 }
 
 export async function leaveOrganization(_input: unknown, call: Call): Promise<void> {
-  const orgIds = await db.runTransaction(async (tx) => {
+  const orgIds = await runTransaction(async (tx) => {
     const enrolment = await readEnrolment(call, tx);
     const { account, membership } = enrolment;
     if (membership?.orgId === call.orgId && !(await isRepeatedOperation(call, membership, tx))) {

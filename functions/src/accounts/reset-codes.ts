@@ -14,7 +14,7 @@ import type { Path } from '@/domain/paths';
 import { refuse } from '@/domain/problems';
 
 import { readQuota, type RateLimit } from '../rate-limit';
-import { db, doc, read } from '../store';
+import { doc, read, runTransaction } from '../store';
 
 interface ResetCode {
   /** Null for an unregistered address, which also gets a code so that responses are identical. */
@@ -48,7 +48,7 @@ export async function issueResetCode(
 ): Promise<string> {
   const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
   const id = computeHmac(email);
-  await db.runTransaction(async (tx) => {
+  await runTransaction(async (tx) => {
     const resendQuota = await readQuota(RESEND_LIMIT, id, now, tx);
     const dailyQuota = await readQuota(DAILY_LIMIT, id, now, tx);
     if (dailyQuota.remaining < 1) refuse('resetTooOften', { values: { max: DAILY_LIMIT.max } });
@@ -70,7 +70,7 @@ export async function issueResetCode(
 export async function redeemResetCode(email: string, code: string, now: Instant): Promise<string> {
   const ref = doc(resetCodes, computeHmac(email));
   const actualHash = Buffer.from(computeHmac(email, code));
-  const uid = await db.runTransaction(async (tx) => {
+  const uid = await runTransaction(async (tx) => {
     const stored = await read(ref, tx);
     if (!stored || stored.expiresAt <= now) refuse('resetCodeExpired', { field: 'code' });
     if (stored.failedAttempts >= MAX_RESET_ATTEMPTS) refuse('resetCodeLocked', { field: 'code' });

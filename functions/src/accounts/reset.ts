@@ -8,7 +8,7 @@ import { paths } from '@/domain/paths';
 import { parseOrRefuse, refuse } from '@/domain/problems';
 
 import { type Mail, type MailSender, PermanentMailError } from '../mail/mail-sender';
-import { auth, db, doc } from '../store';
+import { auth, doc, runTransaction } from '../store';
 import { readAccount, saveAccount } from './enrolment';
 import { ignoreUserNotFound } from './auth-errors';
 import { issueResetCode, redeemResetCode } from './reset-codes';
@@ -45,7 +45,7 @@ export async function confirmReset(input: unknown): Promise<void> {
 /** `auth_time` is in whole seconds, so the cutoff is the next second. Resolves once it has passed. */
 async function revokeSessions(uid: string): Promise<void> {
   const signInsValidFrom = Math.floor(Date.now() / 1000) + 1;
-  await db.runTransaction(async (tx) => {
+  await runTransaction(async (tx) => {
     const account = await readAccount(uid, tx);
     saveAccount({ ...account, signInsValidFrom }, tx);
     for (const orgId of account.orgIds) {

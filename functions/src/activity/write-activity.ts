@@ -6,7 +6,7 @@ import { type Path, paths } from '@/domain/paths';
 
 import type { Call } from '../caller';
 import { queueMail } from '../mail/outbox';
-import { collection, db, doc } from '../store';
+import { collection, doc, runTransaction } from '../store';
 import type { Notification } from './send-notification';
 
 /** The changes of one command or trigger run. Each recipient gets one mail per batch. */
@@ -53,7 +53,7 @@ export function writeActivity(
 export async function queueDeferredMail({ id, now }: MailBatch): Promise<void> {
   const { docs } = await collection(deferredMail).where('batchId', '==', id).get();
   if (docs.length === 0) return;
-  await db.runTransaction(async (tx) => {
+  await runTransaction(async (tx) => {
     for (const snapshot of await tx.getAll(...docs.map(({ ref }) => ref))) {
       const notification = snapshot.data();
       if (notification) queueMail(notification, now, tx);

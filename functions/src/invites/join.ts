@@ -15,7 +15,7 @@ import {
 import type { Call } from '../caller';
 import { logAdminChanges } from '../organization/administer';
 import { readQuota, type RateLimit } from '../rate-limit';
-import { db, doc, read } from '../store';
+import { doc, read, runTransaction } from '../store';
 import { findReportingLines, saveReportingLines } from './reporting-lines';
 
 const UNKNOWN_CODE_LIMIT: RateLimit = { name: 'inviteGuesses', max: 10, windowMs: HOUR_MS };
@@ -24,7 +24,7 @@ export async function joinOrganization(
   { code, displayName }: CommandInput<'joinOrganization'>,
   call: Call,
 ): Promise<CommandResult<'joinOrganization'>> {
-  const orgId = await db.runTransaction(async (tx) => {
+  const orgId = await runTransaction(async (tx) => {
     const enrolment = await readEnrolment(call, tx);
     const { membership } = enrolment;
     if (membership && (await isRepeatedOperation(call, membership, tx))) return membership.orgId;

@@ -5,7 +5,7 @@ import { HOUR_MS, type Instant, MINUTE_MS } from '@/domain/days';
 import type { Path } from '@/domain/paths';
 
 import { type Notification, sendNotification } from '../activity/send-notification';
-import { collection, db, doc, read } from '../store';
+import { collection, doc, read, runTransaction } from '../store';
 import { type Mail, type MailSender, PermanentMailError } from './mail-sender';
 
 export interface QueuedMail {
@@ -51,7 +51,7 @@ export async function deliverMail(id: string, sender: MailSender, now: Instant):
 /** Returns null if the mail `id` is no longer queued. */
 function acquireLease(id: string, now: Instant): Promise<QueuedMail | null> {
   const ref = doc(outbox, id);
-  return db.runTransaction(async (tx) => {
+  return runTransaction(async (tx) => {
     const mail = await read(ref, tx);
     if (!mail) return null;
     if (mail.leasedAt !== null && mail.leasedAt > now - LEASE_DURATION_MS) {

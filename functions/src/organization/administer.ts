@@ -7,7 +7,7 @@ import { refuse } from '@/domain/problems';
 import type { Step } from '@/domain/step';
 
 import { type Call, stepOf } from '../caller';
-import { db, doc, read } from '../store';
+import { doc, read, runTransaction } from '../store';
 
 type ApplyChanges = (step: Step, tx: Transaction) => Promise<AdminChange[]>;
 
@@ -21,7 +21,7 @@ export function runAdminCommand(call: Call, applyChanges: ApplyChanges): Promise
 
 /** Runs `applyChanges` in a transaction. Its admin log entry is the idempotency record. */
 export function runLoggedCommand(call: Call, applyChanges: ApplyChanges): Promise<void> {
-  return db.runTransaction(async (tx) => {
+  return runTransaction(async (tx) => {
     const step = await stepOf(call, tx);
     const existingEntry = await read(doc(paths.adminLog(step.actor.orgId), step.operationId), tx);
     if (existingEntry?.actorId === step.actor.id) return;

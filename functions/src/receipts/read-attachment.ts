@@ -10,7 +10,7 @@ import { readBytes } from '../media/chunks';
 import { recordsOf, requireReadableFile } from '../media/records';
 import { readQuota } from '../rate-limit';
 import { updateReceiptWarning } from '../requests/warnings';
-import { db, doc, read, readExisting } from '../store';
+import { doc, read, readExisting, runTransaction } from '../store';
 import { extractText } from './extract-text';
 
 /** Returns the attachment's stored reading, first computing and storing it if there is none. */
@@ -38,7 +38,7 @@ export async function readAttachment(
 }
 
 function consumeQuota(member: Member): Promise<void> {
-  return db.runTransaction(async (tx) => {
+  return runTransaction(async (tx) => {
     const quota = await readQuota(READING_RATE_LIMIT, member.id, Date.now(), tx);
     if (quota.remaining < 1) refuse('tooManyAttempts');
     quota.consume();
@@ -48,7 +48,7 @@ function consumeQuota(member: Member): Promise<void> {
 /** The first stored reading wins, and an attachment removed during OCR is not recreated. */
 function storeReading(address: FileAddress, reading: ReceiptReading): Promise<ReceiptReading> {
   const ref = doc(recordsOf(address), address.attachmentId);
-  return db.runTransaction(async (tx) => {
+  return runTransaction(async (tx) => {
     const record = (await read(ref, tx)) ?? refuse('fileNotFound');
     if (record.reading) return record.reading;
     tx.update(ref, { reading });

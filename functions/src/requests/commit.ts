@@ -9,7 +9,7 @@ import type { LogEvent, RequestUpdate } from '@/domain/requests/log';
 import type { StoredRequest, SubmittedRequest } from '@/domain/requests/request';
 
 import { type MailBatch, writeActivity } from '../activity/write-activity';
-import { db, doc } from '../store';
+import { db, doc, runTransaction } from '../store';
 import { addToTotals } from './totals';
 
 const MAX_ATTEMPTS = 25;
@@ -29,7 +29,7 @@ export async function runOptimisticTransaction(
 ): Promise<void> {
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
     try {
-      return await db.runTransaction(update);
+      return await runTransaction(update);
     } catch (error) {
       if (!isWriteConflict(error)) throw error;
     }
