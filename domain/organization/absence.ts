@@ -20,7 +20,6 @@ export const absenceInputSchema = z.strictObject({
     .refine((id) => idSchema.safeParse(id).success, because('delegateIneligible')),
   until: z.string().refine((day) => dayOrNull(day) !== null, because('dateMissing')),
 });
-export type AbsenceInput = z.infer<typeof absenceInputSchema>;
 
 export function getActiveAbsence({ absence }: Member, now: Instant): Absence | null {
   return absence && now < absence.endsAt ? absence : null;
