@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { holds, oversees } from '@/domain/organization/member';
 
 import { asMember, inPhase } from './access';
@@ -19,7 +20,7 @@ import { requestScreens } from './requests/screens';
 import { SideBarLayout } from './tabs/SideBarLayout';
 import { Tabs } from './tabs/Tabs';
 
-const SETTINGS_ROUTES = Object.keys({ ...adminScreens, ...inviteScreens });
+const SETTINGS_ROUTES = ['DeleteAccount', ...Object.keys({ ...adminScreens, ...inviteScreens })];
 
 /** Returns the tab that the stack's screens open from, also when a link opened them directly. */
 function getActiveTab({ routes: [tabsRoute, firstPushedRoute] }: NavigationState): string {
@@ -36,6 +37,7 @@ const RootStack = createNativeStackNavigator({
       onSelect={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
     >
       {children}
+      <DoubleTapGuard key={state.routes[state.index]?.key} />
     </SideBarLayout>
   ),
   // A link opened while signed out is followed once its screen exists.

@@ -6,6 +6,7 @@ import { radius, shadow, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 
 import { ButtonRow } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -50,6 +51,7 @@ export function DialogFrame({
           <ButtonRow>{actions}</ButtonRow>
         </View>
       </View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }

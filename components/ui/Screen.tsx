@@ -103,6 +103,7 @@ export function Screen({
             <View style={[contentColumn, styles.buttons]}>
               <ButtonRow>{footer}</ButtonRow>
             </View>
+            {/* For the steps of one route, which the navigator's guard does not see. */}
             <DoubleTapGuard />
           </View>
         )}

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space } from '@/constants/layout';
 import { themedStyles } from '@/contexts/theme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { InputKind } from './InputBox';
 import { ModalLayer } from './ModalLayer';
@@ -17,6 +18,9 @@ import { Row } from './Row';
 import { Scrim } from './Scrim';
 import { SheetInput } from './sheet-input';
 import { Text } from './Text';
+
+/** An upper bound. The sheet's last button arrives under the finger only at the end of the slide. */
+const SLIDE_IN_MS = 600;
 
 interface Props {
   title: string;
@@ -77,6 +81,7 @@ export function SheetContent({ title, subtitle, onClose, children }: Props): Rea
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
+        <DoubleTapGuard durationMs={SLIDE_IN_MS} />
         <Overlays />
       </GestureHandlerRootView>
     </ModalLayer>

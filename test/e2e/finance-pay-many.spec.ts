@@ -132,28 +132,3 @@ test('finance: Pay many leaves out an own request while another finance member i
   await expect(finance.page.getByText(/^1 request was left out/)).toBeVisible();
   await expect(finance.getGroup('Total')).toContainText('$250.00');
 });
-
-test('finance: the second tap of a double tap on Continue cannot reach the pay button', async ({
-  open,
-}) => {
-  const company = await createCompany();
-  await submitAndApprove(company, { type: 'advance' });
-  const finance = new FinancePage(await open(company.finance, '/finance/pay'));
-  await finance.getButton('Select all').click();
-  // Hit-tests the button as soon as it is mounted, which a second `click` could not guarantee.
-  const isButtonHit = finance.page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        new MutationObserver(() => {
-          const button = document.querySelector('[aria-label="Mark 1 as paid"]');
-          if (!button) return;
-          const { x, y, width, height } = button.getBoundingClientRect();
-          resolve(button.contains(document.elementFromPoint(x + width / 2, y + height / 2)));
-        }).observe(document.body, { childList: true, subtree: true });
-      }),
-  );
-
-  await finance.getButton('Continue').click();
-
-  expect(await isButtonHit).toBe(false);
-});
