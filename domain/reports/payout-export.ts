@@ -15,23 +15,26 @@ export interface PayoutRow {
   payout: Payout | null;
   /** Negative for a return. */
   netPaidMinor: number;
+  recordedByName: string | undefined;
 }
 
 export function listPayoutRows(requests: SubmittedRequest[]): PayoutRow[] {
   return requests.flatMap((request) => {
     const { payout } = request;
     if (!payout) return [];
-    return { request, day: payout.paidOn, payout, netPaidMinor: getTransferMinor(payout) };
+    const { paidOn, recordedByName } = payout;
+    return { request, day: paidOn, payout, netPaidMinor: getTransferMinor(payout), recordedByName };
   });
 }
 
 export function listReturnRows(advances: SubmittedRequest[], period: Period): PayoutRow[] {
   return advances.flatMap((request) =>
-    listReturnsInPeriod(request, period).map(({ returnedOn, amountMinor }) => ({
+    listReturnsInPeriod(request, period).map(({ returnedOn, amountMinor, recordedByName }) => ({
       request,
       day: returnedOn,
       payout: null,
       netPaidMinor: -amountMinor,
+      recordedByName,
     })),
   );
 }
@@ -66,7 +69,7 @@ export function createPayoutColumns(organization: Organization): CsvColumn<Payou
     { header: 'Method', getValue: ({ payout }) => payout?.method },
     { header: 'Payment reference', getValue: ({ payout }) => payout?.reference },
     { header: 'Approvers', getValue: ({ request }) => formatApprovers(request) },
-    { header: 'Recorded by', getValue: ({ payout }) => payout?.recordedByName },
+    { header: 'Recorded by', getValue: ({ recordedByName }) => recordedByName },
     { header: 'Self-paid', getValue: ({ payout }) => (payout?.selfPaid ? 'yes' : null) },
   ];
 }

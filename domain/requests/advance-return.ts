@@ -53,6 +53,10 @@ export function recordReturn(
   const amount = checkAmount(advanceReturn.amountMinor, advance.currency);
   refuseIfAny(listReturnProblems(advance, { ...advanceReturn, amount }, step.today));
 
-  const settlement = { kind: 'returned', ...advanceReturn } as const;
+  const settlement = {
+    kind: 'returned',
+    ...advanceReturn,
+    recordedByName: step.actor.displayName,
+  } as const;
   return addSettlement(advance, { settlement, comment }, step);
 }

@@ -8,7 +8,7 @@ import type { StoredRequest, SubmittedRequest } from './request';
 /** A reduction of a paid advance's open balance. */
 export type Settlement =
   | { kind: 'offset'; amountMinor: number; requestId: string; requestReference: string }
-  | { kind: 'returned'; amountMinor: number; returnedOn: Day };
+  | { kind: 'returned'; amountMinor: number; returnedOn: Day; recordedByName?: string };
 
 export type ReturnSettlement = Extract<Settlement, { kind: 'returned' }>;
 

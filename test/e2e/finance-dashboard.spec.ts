@@ -58,6 +58,14 @@ for (const [periodLabel, expected] of [
   });
 }
 
+test('finance: the payouts export names who recorded a return', async ({ open }) => {
+  const finance = new FinancePage(await open(company.finance, '/dashboard'));
+
+  const rows = await finance.downloadCsv('Payouts (CSV)');
+
+  expect(rows.find((row) => row.Entry === 'return')?.['Recorded by']).toBe('Farah Khan');
+});
+
 test("finance: the requests export sums to the Dashboard's totals by status", async ({ open }) => {
   const finance = new FinancePage(await open(company.finance, '/finance/requests'));
   const rows = await finance.downloadCsv('Export as CSV');
