@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useLayoutState } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -19,7 +20,8 @@ export function MyAdvances(): ReactElement | null {
   const { t } = useTranslation();
   const { openRequest } = useRequestSelection();
   const { data: advances } = useMyOpenAdvances();
-  const [isExpanded, setIsExpanded] = useState(false);
+  // Unlike `useState`, this makes the enclosing list measure its header again.
+  const [isExpanded, setIsExpanded] = useLayoutState(false);
   if (!advances?.length) return null;
 
   const visibleAdvances = isExpanded ? advances : advances.slice(0, COLLAPSED_ROW_COUNT);

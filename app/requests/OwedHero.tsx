@@ -23,6 +23,9 @@ export function OwedHero(): ReactElement {
   const { data: tallies } = useTotals(memberBucket(useMember().id));
   const { data: advances } = useMyOpenAdvances();
   const openAdvances = tallyOf(tallies, 'openAdvances');
+  const transferMinor = tallies && advances && getExpectedTransferMinor(tallies, advances);
+  const offsetMinor =
+    transferMinor === undefined ? 0 : tallyOf(tallies, 'approved').sum - transferMinor;
 
   function formatTotal(...statuses: SubmittedStatus[]): string {
     if (!tallies) return NO_FIGURE;
@@ -38,10 +41,13 @@ export function OwedHero(): ReactElement {
           {t('requests.home.owed')}
         </Text>
         <Text variant="display" style={styles.figure}>
-          {tallies && advances
-            ? moneyText(getExpectedTransferMinor(tallies, advances), currency)
-            : NO_FIGURE}
+          {transferMinor === undefined ? NO_FIGURE : moneyText(transferMinor, currency)}
         </Text>
+        {offsetMinor > 0 && (
+          <Text variant="caption" style={styles.label}>
+            {t('requests.home.owedOffset', { amount: moneyText(offsetMinor, currency) })}
+          </Text>
+        )}
       </View>
       <Row wrap gap="md">
         <Figure

@@ -122,3 +122,13 @@ test('Home lists two open advances until the rest are requested', async ({ open 
 
   await expect(home.getButton(/To settle since/)).toHaveCount(3);
 });
+
+test('Home shows how much of the approved total is set against advances', async ({ open }) => {
+  const company = await createCompany();
+  const advance = await submitAndPayAdvance(company, 40_000);
+  await submitAndApprove(company, { amountMinor: 55_000, advanceId: advance.id });
+
+  const page = await open(company.employee);
+
+  await expect(page.getByText('$150.00After $400.00 set against advances')).toBeVisible();
+});

@@ -8,6 +8,7 @@ export const requests = {
     title: 'My requests',
     new: 'New',
     owed: 'On its way to you',
+    owedOffset: 'After {{amount}} set against advances',
     inReview: 'In review',
     received: 'Received so far',
     filter: 'Status',
