@@ -24,10 +24,10 @@ export function Profile(): ReactElement {
   return (
     <>
       <Card>
-        <Row gap="lg">
-          <Avatar name={displayName} size={60} />
+        <Row gap="md">
+          <Avatar name={displayName} size={56} />
           <View style={styles.identity}>
-            <Text variant="headline">{displayName}</Text>
+            <Text variant="title">{displayName}</Text>
             <Text soft selectable>
               {email}
             </Text>

@@ -61,7 +61,13 @@ function getTabOptions(item: TabItem, palette: Palette): BottomTabNavigationOpti
     },
     tabBarInactiveTintColor: palette.soft,
     // `minWidth` extends into the item's padding, so five labels fit a 320-point window.
-    tabBarLabelStyle: { minWidth: 64, fontSize: 11, lineHeight: 14, fontWeight: '600' },
+    tabBarLabelStyle: {
+      minWidth: 64,
+      fontFamily: 'System',
+      fontSize: 11,
+      lineHeight: 14,
+      fontWeight: '600',
+    },
     // Without a bottom safe-area inset, the default height clips the labels.
     tabBarStyle: { minHeight: 58 },
   };

@@ -44,7 +44,11 @@ export function PickerButton({ label, text, icon: Icon, invalid, onPress }: Prop
       style={[field.box, invalid && field.invalid, styles.button]}
     >
       <>
-        <Text id={valueId} style={[field.value, !text && { color: palette.soft }]}>
+        <Text
+          id={valueId}
+          numberOfLines={1}
+          style={[field.value, !text && { color: palette.soft }]}
+        >
           {valueText}
         </Text>
         <Icon size={18} color={palette.text} />

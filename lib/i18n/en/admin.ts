@@ -184,7 +184,7 @@ export const organizationProblems: Record<OrganizationReason, string> = {
   managerIsSelf: 'Nobody can be their own manager',
   managerCycle:
     'That person reports to this member, directly or through others. Choose someone else.',
-  delegateIneligible: 'Choose another active reviewer',
+  delegateIneligible: 'Choose an active approver, finance member or admin',
   memberGone: 'This person has left the organization. Invite them again.',
   categoryNameTaken: 'There is already a category with this name, in use or archived',
   tooManyCategories: 'An organization can have at most {{max}} categories',
