@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/ui/AmountField';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { DayField } from '@/components/ui/DayField';
 import { FieldRow } from '@/components/ui/FieldRow';
@@ -79,15 +80,17 @@ export function Details({ start, form, today, sentBack }: Props): ReactElement {
             {...(type === 'advance' ? { min: today } : { max: today })}
           />
         </FieldRow>
-        {isReimbursement && <AdvanceField start={start} form={form} />}
-        <TextField
-          multiline
-          control={control}
-          name="description"
-          label={t('editor.description')}
-          placeholder={t('editor.optional')}
-        />
-        {isReimbursement && <TaxField start={start} form={form} />}
+        <BelowFold>
+          {isReimbursement && <AdvanceField start={start} form={form} />}
+          <TextField
+            multiline
+            control={control}
+            name="description"
+            label={t('editor.description')}
+            placeholder={t('editor.optional')}
+          />
+          {isReimbursement && <TaxField start={start} form={form} />}
+        </BelowFold>
       </Card>
     </Section>
   );
