@@ -5,7 +5,7 @@ import { type Tallies, tallyOf } from '../totals';
 import { type Change, reviseRequest } from './log';
 import type { StoredRequest, SubmittedRequest } from './request';
 
-/** A reduction of a paid advance's open balance. */
+/** A reduction of a paid advance's open balance. Stored returns may lack `recordedByName`. */
 export type Settlement =
   | { kind: 'offset'; amountMinor: number; requestId: string; requestReference: string }
   | { kind: 'returned'; amountMinor: number; returnedOn: Day; recordedByName?: string };
