@@ -7,6 +7,7 @@ import sharp from 'sharp';
 import playwrightConfig from '@/playwright.config';
 import { SignInPage } from '@/test/e2e/pages/sign-in';
 
+import { closeConnections } from '../client/person';
 import { seedDemo } from '../demo/seed';
 import { startEmulators } from '../stack/emulators';
 import { demoStack, ROOT } from '../stack/local-stacks';
@@ -107,6 +108,7 @@ async function writeImage(name: string, screenshots: Buffer[]): Promise<void> {
 
 script(async () => {
   await Promise.all([startEmulators(demoStack), serveWebBuild(demoStack)]);
+  onExit(closeConnections);
   const { dana, omar, farah, ada } = await seedDemo(demoStack);
   const staff = { employee: dana, manager: omar, finance: farah, admin: ada };
   const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
