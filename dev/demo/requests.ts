@@ -92,6 +92,15 @@ export const RECENT_REQUESTS: DemoRequest[] = [
     state: 'approved',
   },
   {
+    submitter: 'dana',
+    title: 'Safety boots',
+    category: 'supplies',
+    ageDays: 6,
+    merchant: 'Sierra Workwear',
+    items: { 'Steel-toe boots': 148_50 },
+    state: 'approved',
+  },
+  {
     submitter: 'lee',
     title: 'Trade show in Phoenix',
     category: 'travel',
