@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createAdmin } from '../support/company';
 import { renderApp } from '../support/render-app';
@@ -9,6 +9,7 @@ test('the app opens at the link that launched it, and its tabs work', async () =
     await screen.findByRole(/button|tab/, { name: /^Settings/, selected: true }),
   ).toBeVisible();
 
-  await userEvent.press(screen.getByRole(/button|tab/, { name: /^Home/ }));
+  // `userEvent.press` holds the tab down, and a slow render meanwhile makes that a long press.
+  await fireEventAsync.press(screen.getByRole(/button|tab/, { name: /^Home/ }));
   expect(await screen.findByRole(/button|tab/, { name: /^Home/, selected: true })).toBeVisible();
 });
