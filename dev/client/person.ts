@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import { initializeApp } from 'firebase/app';
 import { createUserWithEmailAndPassword, initializeAuth, inMemoryPersistence } from 'firebase/auth';
 import type { Auth } from 'firebase/auth';
 import { collection, doc, getDoc, getDocs, getFirestore, type Firestore } from 'firebase/firestore';
@@ -85,11 +85,6 @@ export async function signUp(stack: Stack, name: string, email: string): Promise
     },
   };
   return person;
-}
-
-/** Disconnects every `Person`. Firestore logs an error per open stream when the emulator stops. */
-export async function closeConnections(): Promise<void> {
-  await Promise.all(getApps().map(deleteApp));
 }
 
 function throwRefusal(error: FunctionsError): never {

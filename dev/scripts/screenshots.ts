@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import playwrightConfig from '@/playwright.config';
 import { SignInPage } from '@/test/e2e/pages/sign-in';
 
-import { closeConnections } from '../client/person';
+import { closeConnections } from '../client/connections';
 import { seedDemo } from '../demo/seed';
 import { startEmulators } from '../stack/emulators';
 import { demoStack, ROOT } from '../stack/local-stacks';

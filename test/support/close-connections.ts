@@ -1,4 +1,4 @@
-import { deleteApp, getApps } from 'firebase/app';
+import { closeConnections } from '@/dev/client/connections';
 
 // An open Firestore connection would keep Jest from exiting.
-afterAll(() => Promise.all(getApps().map(deleteApp)));
+afterAll(closeConnections);
