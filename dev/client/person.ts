@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase/app';
-import { createUserWithEmailAndPassword, initializeAuth, inMemoryPersistence } from 'firebase/auth';
+import {
+  createUserWithEmailAndPassword,
+  initializeAuth,
+  inMemoryPersistence,
+  signInWithEmailAndPassword,
+} from 'firebase/auth';
 import type { Auth } from 'firebase/auth';
 import { collection, doc, getDoc, getDocs, getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, httpsCallableFromURL, type FunctionsError } from 'firebase/functions';
@@ -43,7 +48,10 @@ export async function signUp(stack: Stack, name: string, email: string): Promise
   const auth = initializeAuth(app, { persistence: inMemoryPersistence });
   const firestore = getFirestore(app);
   connectEmulators({ auth, firestore }, stack);
-  const { user } = await createUserWithEmailAndPassword(auth, email, PASSWORD);
+  await createUserWithEmailAndPassword(auth, email, PASSWORD);
+  // The Auth emulator reads the clock for `auth_time` before it does for `validSince`. If the second
+  // changes in between, it treats the sign-up's token as revoked.
+  const { user } = await signInWithEmailAndPassword(auth, email, PASSWORD);
 
   async function call<Result>(functionName: string, data: unknown): Promise<Result> {
     const url = `${functionsUrl}/${functionName}`;
