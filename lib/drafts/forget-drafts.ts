@@ -9,6 +9,11 @@ export async function forgetDraft(draft: LocalDraft): Promise<void> {
   await Promise.all(draft.files.map((file) => releaseFile(draft.uid, file)));
 }
 
+export async function releaseUploadedFiles({ uid, files }: LocalDraft): Promise<void> {
+  const uploadedFiles = files.filter(({ uploaded }) => uploaded);
+  await Promise.all(uploadedFiles.map((file) => releaseFile(uid, file)));
+}
+
 /** For a deleted account. A sign-out keeps them for that person's next sign-in. */
 export async function forgetDraftsOf(uid: string): Promise<void> {
   await AsyncStorage.multiRemove(await keysUnder(personPrefix(uid)));

@@ -6,6 +6,7 @@ import type { StoredRequest } from '@/domain/requests/request';
 import { newId } from '../new-id';
 import { heldDraft, setEntry } from '../stores/drafts';
 import { toast } from '../stores/toast';
+import { releaseUploadedFiles } from './forget-drafts';
 import { type Overtaken, waitingFiles } from './local-draft';
 import { fetchFileCopies } from './own-attachments';
 import { eraseDraft, storeDraft } from './storage';
@@ -39,6 +40,7 @@ export async function forkDraft(sync: Sync, server: StoredRequest | null): Promi
     sentBack: false,
   });
   if (moved) await eraseDraft(local);
+  await releaseUploadedFiles(local);
   toast(t('editor.moved.notice'), 'orange');
 }
 

@@ -8,7 +8,7 @@ export interface Owner {
   orgId: string;
 }
 
-/** A file that was added on this device. Its bytes are kept here until it is `uploaded`. */
+/** A file that was added on this device. Its bytes are kept here at least until it is `uploaded`. */
 export interface DraftFile extends Pick<Attachment, 'id' | 'fileName' | 'mimeType'>, Receipt {
   uploaded: boolean;
   /** The storage path that has its bytes instead, when it is taken over from another request. */

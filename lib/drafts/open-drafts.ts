@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { Services } from '../services';
 import { setEntry, useDrafts } from '../stores/drafts';
 import { startEngine } from './engine';
+import { releaseUploadedFiles } from './forget-drafts';
 import type { LocalDraft, Owner } from './local-draft';
 import { draftPrefix, parseDraft, readDrafts } from './storage';
 import { watchOtherTabs, whileInUse } from './tabs';
@@ -30,6 +31,8 @@ export async function openDrafts(
   signal.addEventListener('abort', () => {
     stopWatching();
     stopSyncing();
+    for (const draft of Object.values(useDrafts.getState().drafts))
+      void releaseUploadedFiles(draft);
     useDrafts.setState(useDrafts.getInitialState());
   });
 

@@ -3,7 +3,7 @@ import { isRefusal, type Problem, type Reason, refuse, refuseIfAny } from '@/dom
 
 import { problemsIn } from '../i18n/problem-text';
 import { heldDraft, setEntry, type Upload, useDrafts } from '../stores/drafts';
-import { keptFileUri, releaseFile } from './kept-files';
+import { keptFileUri } from './kept-files';
 import { type DraftFile, waitingFiles } from './local-draft';
 import { amend, current, type Sync } from './sync-context';
 
@@ -71,8 +71,7 @@ async function upload(sync: Sync, file: DraftFile): Promise<void> {
     stopWatching();
   }
 
-  const noted = await amend(sync, ({ files }) => ({
+  await amend(sync, ({ files }) => ({
     files: files.map((other) => (other.id === file.id ? { ...other, uploaded: true } : other)),
   }));
-  if (noted) await releaseFile(uid, file);
 }

@@ -5,9 +5,10 @@ import { storagePathOf } from '@/domain/files/attachment';
 import type { Receipt } from '@/domain/requests/suggestions';
 
 import { useLiveList } from '../api/live';
-import type { ShownFile } from '../media/shown-file';
+import type { FileSource, ShownFile } from '../media/shown-file';
 import { useMember } from '../stores/session';
 import { keptFileUri } from './kept-files';
+import type { DraftFile } from './local-draft';
 import { ownAttachments } from './own-attachments';
 import { useLocalDraft } from './use-drafts';
 
@@ -21,27 +22,40 @@ export function useDraftFiles(requestId: string, attachmentIds: string[]): Liste
   const allAddedHere = attachmentIds.every((fileId) => addedHere.some(({ id }) => id === fileId));
   const stored = useLiveList(allAddedHere ? null : ownAttachments({ uid, orgId }, requestId));
 
-  const kept = addedHere.filter(({ uploaded, copyOf }) => !uploaded && !copyOf);
-  const uris = useQueries({
-    queries: kept.map((file) => ({
+  const localFiles = addedHere.filter(prefersLocalCopy);
+  const uriQueries = useQueries({
+    queries: localFiles.map((file) => ({
       queryKey: ['keptFile', file.id],
       queryFn: () => keptFileUri(uid, file),
       networkMode: 'always' as const,
     })),
   });
 
+  function getSource(file: DraftFile): FileSource {
+    if (file.copyOf && !file.uploaded) return { storagePath: file.copyOf };
+    const uriQuery = uriQueries[localFiles.indexOf(file)];
+    const isLocal = !file.uploaded || uriQuery?.isPending || uriQuery?.data;
+    if (isLocal) return { uri: uriQuery?.data ?? '' };
+    return { storagePath: storagePathOf(orgId, requestId, file.id) };
+  }
+
   return attachmentIds.map((id): ListedFile => {
-    const storagePath = storagePathOf(orgId, requestId, id);
     const added = addedHere.find((file) => file.id === id);
-    if (added && !added.uploaded) {
-      const uri = uris[kept.indexOf(added)]?.data ?? '';
-      const source = added.copyOf ? { storagePath: added.copyOf } : { uri };
-      return { ...added, ...source, place: 'thisDevice' };
-    }
-    const known = added ?? stored.data?.find((file) => file.id === id);
-    if (known) return { ...known, storagePath, place: 'server' };
+    if (added)
+      return { ...added, ...getSource(added), place: added.uploaded ? 'server' : 'thisDevice' };
+
+    const attachment = stored.data?.find((file) => file.id === id);
+    if (attachment) return { ...attachment, place: 'server' };
 
     const place = stored.isCurrent ? 'anotherDevice' : 'server';
     return { id, fileName: t('editor.files.unnamed'), mimeType: 'image/jpeg', uri: '', place };
   });
+}
+
+/**
+ * Also true after the upload, because changing the source would reload an open viewer. A HEIC is
+ * the exception: the device could not decode it, and the server's copy is a JPEG.
+ */
+function prefersLocalCopy({ copyOf, uploaded, mimeType }: DraftFile): boolean {
+  return !copyOf && !(uploaded && mimeType === 'image/heic');
 }

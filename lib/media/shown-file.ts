@@ -1,5 +1,6 @@
 import type { Attachment } from '@/domain/files/attachment';
 
-/** A file that the server has, or one that is so far only on this device. */
-export type ShownFile = Pick<Attachment, 'id' | 'fileName' | 'mimeType'> &
-  ({ storagePath: string } | { uri: string });
+/** A path on the server, or a URI on this device. */
+export type FileSource = { storagePath: string } | { uri: string };
+
+export type ShownFile = Pick<Attachment, 'id' | 'fileName' | 'mimeType'> & FileSource;

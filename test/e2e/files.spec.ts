@@ -1,17 +1,24 @@
-import type { Page } from '@playwright/test';
-
 import { type FileToUpload, saveDraft } from '@/dev/client/drafts';
-import type { Person } from '@/dev/client/person';
 import { reread, submit } from '@/dev/client/requests';
 import { invoicePdf, lockedPdf, PDF_PASSWORD } from '@/test/fixtures/pdfs';
 import { heicPhoto, isUpright, phonePhoto, receiptPhoto, tillRoll } from '@/test/fixtures/photos';
-import { expect, test } from '@/test/support/browser';
-import { createCompany } from '@/test/support/company';
+import { expect, type OpenPage, test } from '@/test/support/browser';
+import { createAdmin, createCompany } from '@/test/support/company';
+import {
+  ENDPOINTS,
+  goOffline,
+  interceptNextRequest,
+  serveBundlesOffline,
+} from '@/test/support/connection';
 
 import { EditorPage, type FileToPick } from './pages/editor';
 import { ViewerPage } from './pages/viewer';
 
-type OpenPage = (person: Person, path: string) => Promise<Page>;
+async function openEditor(open: OpenPage) {
+  const admin = await createAdmin();
+  const draft = await saveDraft(admin);
+  return new EditorPage(await open(admin, `/requests/${draft.id}/edit`));
+}
 
 /** Attaches `files` in the editor. `submitToApprover` then opens the request as its approver. */
 async function attachInEditor(open: OpenPage, files: FileToPick[]) {
@@ -82,6 +89,40 @@ test('files: a locked PDF attaches, and opens only with its password', async ({ 
   await expect(viewer.dialog.getByText('That password doesn’t open this PDF')).toBeVisible();
   await viewer.enterPassword(PDF_PASSWORD);
   await expect(viewer.getPdfPage('Harbour View Hotel')).toBeVisible();
+});
+
+test('files: an open file stays open when its upload ends', async ({ open }) => {
+  const editor = await openEditor(open);
+  const viewer = new ViewerPage(editor.page);
+  const upload = await interceptNextRequest(editor.page, ENDPOINTS.upload);
+  await editor.attach({ name: 'hotel.pdf', buffer: await lockedPdf() });
+  await viewer.openFile('hotel.pdf');
+  await viewer.enterPassword(PDF_PASSWORD);
+
+  await (await upload.waitForRoute()).continue();
+  await editor.waitForUploads();
+
+  await expect(viewer.getPdfPage('Harbour View Hotel')).toBeVisible();
+});
+
+test('offline: an uploaded file still opens in its draft', async ({ open }) => {
+  const editor = await openEditor(open);
+  const viewer = new ViewerPage(editor.page);
+  await serveBundlesOffline(editor.page);
+  await editor.attach({ name: 'lunch.jpg', buffer: await receiptPhoto() });
+  await editor.waitForUploads();
+
+  await goOffline(editor.page);
+
+  await expectUprightPhoto(viewer, 'lunch.jpg');
+});
+
+test('files: a submitter in Chromium sees a HEIC once it is uploaded', async ({ open }) => {
+  const editor = await openEditor(open);
+  await editor.attach({ name: 'IMG_0001.HEIC', buffer: await heicPhoto() });
+  await editor.waitForUploads();
+
+  await expectUprightPhoto(new ViewerPage(editor.page), 'IMG_0001.HEIC');
 });
 
 test('files: every page of a 4-page PDF can be read', async ({ open }) => {

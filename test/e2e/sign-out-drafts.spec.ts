@@ -1,6 +1,6 @@
 import { invoicePdf } from '@/test/fixtures/pdfs';
 import { expect, test } from '@/test/support/browser';
-import { createCompany } from '@/test/support/company';
+import { createAdmin, createCompany } from '@/test/support/company';
 import {
   ENDPOINTS,
   goOffline,
@@ -67,4 +67,21 @@ test('a sync response that arrives after sign-out has no effect in the next sess
   await expect(editor.button(/Hotel/)).toBeHidden();
   expect(await listOwnRequests(manager)).toMatchObject([{ title: 'Taxi' }]);
   expect(await listOwnRequests(employee)).toEqual([]);
+});
+
+test('sign-out removes the device’s copy of an uploaded file', async ({ open }) => {
+  const admin = await createAdmin();
+  const page = await open(admin);
+  const editor = new EditorPage(page);
+  await createDraft(editor, 'Hotel');
+  await expect(editor.button(/Hotel.*Synced/)).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await editor.button('Sign out').click();
+  await new SignInPage(page).signIn(admin);
+  await editor.button(/Hotel/).click();
+  const download = page.waitForResponse(/variant=full/);
+  await editor.file('bill.pdf').click();
+
+  expect((await download).ok()).toBe(true);
 });

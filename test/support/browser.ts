@@ -11,6 +11,8 @@ interface Fixtures {
   allowedErrors: RegExp[];
 }
 
+export type OpenPage = Fixtures['open'];
+
 export const test = base.extend<Fixtures>({
   // Chromium logs every refusal and every call made offline, and Firestore a lost connection.
   allowedErrors: ({}, provide) =>
