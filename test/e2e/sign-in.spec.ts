@@ -83,6 +83,16 @@ for (const [path, heading] of [
   });
 }
 
+test('a link keeps its query through a reload of the sign-in screen', async ({ open }) => {
+  const form = new SignInPage(await open(null, '/inbox?list=reviewed'));
+  await expect(form.getButton('Sign in')).toBeVisible();
+
+  await form.page.reload();
+  await form.signIn(await createAdmin());
+
+  await expect(form.page.getByRole('radio', { name: 'Reviewed' })).toBeChecked();
+});
+
 test('an invite link keeps its code through sign-up and a reload', async ({ open }) => {
   const { code } = await (await createAdmin()).run('createInvite', { roles: ['employee'] });
   const page = await open(null, `/join/${code}`);
