@@ -57,3 +57,22 @@ test('a double tap on Continue cannot pay the selection', async ({ open }) => {
 
   expect(await isReachableOnMount(finance.getButton('Continue'), 'Mark 1 as paid')).toBe(false);
 });
+
+test('a double tap on a button cannot close the sheet that it opens', async ({ open }) => {
+  const company = await createCompany();
+  const request = await submitAndApprove(company, { type: 'advance' });
+  const detail = new RequestPage(await open(company.finance, getRequestPath(request)));
+  await detail.page.evaluate(() => {
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[aria-label="Mark as paid"]')) return;
+      observer.disconnect();
+      for (const type of ['mousedown', 'mouseup']) {
+        document.elementFromPoint(1, 1).dispatchEvent(new MouseEvent(type, { bubbles: true }));
+      }
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+
+  await detail.getButton('Record payout').click();
+
+  await expect(detail.getButton('Mark as paid')).toBeInViewport();
+});
