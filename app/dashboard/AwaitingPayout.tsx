@@ -12,21 +12,24 @@ import { Section } from '@/components/ui/Section';
 import { holds } from '@/domain/organization/member';
 import { mayPay } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
-import { useOldestAwaitingPayout } from '@/lib/api/finance-lists';
+import type { Live } from '@/lib/api/live';
 import { durationText } from '@/lib/format';
 import { useNow } from '@/lib/hooks/use-now';
 import { useMember } from '@/lib/stores/session';
 
+import { MAX_PAYABLE_ROWS } from './layout';
 import { RequestRow } from './RequestRow';
 
-const MAX_ROW_COUNT = 5;
+interface Props {
+  query: Live<SubmittedRequest[]>;
+  totalCount: number;
+}
 
-export function AwaitingPayout({ totalCount }: { totalCount: number }): ReactElement {
+export function AwaitingPayout({ query, totalCount }: Props): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const member = useMember();
   const now = useNow();
-  const query = useOldestAwaitingPayout(MAX_ROW_COUNT);
   const [sheetRequest, setSheetRequest] = useState<SubmittedRequest | null>(null);
 
   function openRequest({ id }: SubmittedRequest): void {
@@ -59,7 +62,7 @@ export function AwaitingPayout({ totalCount }: { totalCount: number }): ReactEle
     );
   }
 
-  const hasMoreRows = totalCount > MAX_ROW_COUNT;
+  const hasMoreRows = totalCount > MAX_PAYABLE_ROWS;
   const canPayMany = totalCount > 0 && holds(member, 'finance');
   return (
     <Section title={t('dashboard.awaiting')}>

@@ -11,9 +11,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { getMonth } from '@/domain/days';
 import { parsePeriod, type Period } from '@/domain/reports/period';
 import { ORGANIZATION_BUCKET, tallyOf } from '@/domain/totals';
+import { useOldestAwaitingPayout, useOldestOpenAdvances } from '@/lib/api/finance-lists';
+import { useIsLoading } from '@/lib/api/live';
+import { useRoleHolders } from '@/lib/api/members';
 import { useTotals } from '@/lib/api/totals';
 import { useNow } from '@/lib/hooks/use-now';
 import { today } from '@/lib/locale';
@@ -21,7 +25,7 @@ import { useOrganization } from '@/lib/stores/session';
 
 import { AwaitingPayout } from './AwaitingPayout';
 import { KeyFigures } from './KeyFigures';
-import { MIN_COLUMN_WIDTH } from './layout';
+import { MAX_ADVANCE_ROWS, MAX_PAYABLE_ROWS, MIN_COLUMN_WIDTH } from './layout';
 import { OpenAdvances } from './OpenAdvances';
 import { PeriodSection } from './period/PeriodSection';
 import { NoApprover, NoFinance } from './StaffingGaps';
@@ -35,10 +39,49 @@ export function DashboardScreen({ route }: Props): ReactElement {
   const organization = useOrganization();
   const now = useNow();
   const totals = useTotals(ORGANIZATION_BUCKET);
+  const financeMembers = useRoleHolders('finance', 1);
+  const payables = useOldestAwaitingPayout(MAX_PAYABLE_ROWS);
+  const advances = useOldestOpenAdvances(MAX_ADVANCE_ROWS);
+  // The sections appear together, or a late one would move the controls below it during a tap.
+  const isLoading = useIsLoading(totals, financeMembers, payables, advances);
 
   function openAllRequests(): void {
     navigation.navigate('AllRequests');
   }
+
+  const sections = (
+    <>
+      {financeMembers.data?.length === 0 && <NoFinance />}
+      <NoApprover count={tallyOf(totals.data, 'unrouted').count} />
+      <Columns minWidth={MIN_COLUMN_WIDTH}>
+        <QueryState query={totals}>
+          {(tallies) => (
+            <>
+              <KeyFigures tallies={tallies} />
+              <StatusBreakdown tallies={tallies} />
+            </>
+          )}
+        </QueryState>
+        <AwaitingPayout query={payables} totalCount={tallyOf(totals.data, 'approved').count} />
+      </Columns>
+      <BelowFold>
+        <RowGroup>
+          <ListRow
+            icon={List}
+            tone="navy"
+            title={t('finance.all.title')}
+            subtitle={t('finance.all.hint')}
+            onPress={openAllRequests}
+          />
+        </RowGroup>
+        <OpenAdvances query={advances} total={tallyOf(totals.data, 'openAdvances')} />
+        <PeriodSection
+          period={parsePeriod(route.params, getMonth(today()))}
+          onChange={(period) => navigation.dispatch(CommonActions.setParams(period))}
+        />
+      </BelowFold>
+    </>
+  );
 
   return (
     <Screen
@@ -54,41 +97,7 @@ export function DashboardScreen({ route }: Props): ReactElement {
         />
       }
     >
-      <NoFinance />
-      <NoApprover count={tallyOf(totals.data, 'unrouted').count} />
-      <Columns minWidth={MIN_COLUMN_WIDTH}>
-        <>
-          <QueryState query={totals}>
-            {(tallies) => (
-              <>
-                <KeyFigures tallies={tallies} />
-                <StatusBreakdown tallies={tallies} />
-              </>
-            )}
-          </QueryState>
-          <RowGroup>
-            <ListRow
-              icon={List}
-              tone="navy"
-              title={t('finance.all.title')}
-              subtitle={t('finance.all.hint')}
-              onPress={openAllRequests}
-            />
-          </RowGroup>
-        </>
-        <>
-          <AwaitingPayout totalCount={tallyOf(totals.data, 'approved').count} />
-          <BelowFold>
-            <OpenAdvances total={tallyOf(totals.data, 'openAdvances')} />
-          </BelowFold>
-        </>
-      </Columns>
-      <BelowFold>
-        <PeriodSection
-          period={parsePeriod(route.params, getMonth(today()))}
-          onChange={(period) => navigation.dispatch(CommonActions.setParams(period))}
-        />
-      </BelowFold>
+      {isLoading ? <Skeleton rows={6} /> : sections}
     </Screen>
   );
 }

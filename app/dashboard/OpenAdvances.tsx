@@ -7,20 +7,23 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
 import { getOpenBalanceMinor } from '@/domain/requests/advance';
+import type { SubmittedRequest } from '@/domain/requests/request';
 import type { Tally } from '@/domain/totals';
-import { useOldestOpenAdvances } from '@/lib/api/finance-lists';
+import type { Live } from '@/lib/api/live';
 import { dayText, moneyText } from '@/lib/format';
 import { useOrganization } from '@/lib/stores/session';
 
 import { RequestRow } from './RequestRow';
 
-const MAX_ROW_COUNT = 3;
+interface Props {
+  query: Live<SubmittedRequest[]>;
+  total: Tally;
+}
 
-export function OpenAdvances({ total }: { total: Tally }): ReactElement {
+export function OpenAdvances({ query, total }: Props): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { currency } = useOrganization();
-  const query = useOldestOpenAdvances(MAX_ROW_COUNT);
   return (
     <Section title={t('dashboard.openAdvances')}>
       <QueryState query={query} skeletonRows={1}>

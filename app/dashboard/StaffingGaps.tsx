@@ -6,13 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { holds } from '@/domain/organization/member';
-import { useAnyoneHolds } from '@/lib/api/members';
 import { useMember } from '@/lib/stores/session';
 
-export function NoFinance(): ReactElement | null {
+export function NoFinance(): ReactElement {
   const { t } = useTranslation();
-  const staffed = useAnyoneHolds('finance');
-  return staffed === false ? <GapNotice message={t('dashboard.noFinance')} /> : null;
+  return <GapNotice message={t('dashboard.noFinance')} />;
 }
 
 export function NoApprover({ count }: { count: number }): ReactElement | null {

@@ -20,11 +20,15 @@ import { LiveList } from '@/components/ui/LiveList';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { type Status, STATUSES, type StoredRequest } from '@/domain/requests/request';
+import { memberBucket } from '@/domain/totals';
+import { useIsLoading } from '@/lib/api/live';
+import { useMyOpenAdvances } from '@/lib/api/my-advances';
 import { useMyRequests } from '@/lib/api/request-lists';
+import { useTotals } from '@/lib/api/totals';
 import { useWithLocalDrafts } from '@/lib/drafts/use-drafts';
 import { useNow } from '@/lib/hooks/use-now';
 import { newId } from '@/lib/new-id';
-import { useOrganization } from '@/lib/stores/session';
+import { useMember, useOrganization } from '@/lib/stores/session';
 
 import { MyAdvances } from './MyAdvances';
 import { MyRequestCard } from './MyRequestCard';
@@ -45,6 +49,11 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const { selectedId, openRequest } = useRequestSelection();
   const status = STATUSES.find((known) => known === route.params?.status);
   const requests = useWithLocalDrafts(useMyRequests(status), status);
+  const totals = useTotals(memberBucket(useMember().id));
+  const advances = useMyOpenAdvances();
+  const isHeaderLoading = useIsLoading(totals, advances);
+  // The header's data would move the rows during a tap. Rows saved on the device never wait.
+  const areRowsDeferred = isHeaderLoading && requests.isCurrent;
   const hasNoRequests = !status && requests.data?.length === 0;
 
   const filters: Option<Filter>[] = [
@@ -85,7 +94,7 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
         }
       >
         <LiveList
-          query={requests}
+          query={areRowsDeferred ? { ...requests, data: undefined } : requests}
           keyOf={({ id }) => id}
           renderItem={(request) => (
             <MyRequestCard
@@ -97,10 +106,10 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
           )}
           header={
             <>
-              {!hasNoRequests && <OwedHero />}
+              {!hasNoRequests && <OwedHero tallies={totals.data} advances={advances.data} />}
               <NextSteps />
-              <MyAdvances />
-              {!hasNoRequests && (
+              <MyAdvances advances={advances.data} />
+              {!hasNoRequests && !isHeaderLoading && (
                 <ChoicePills
                   label={t('requests.home.filter')}
                   options={filters}

@@ -7,7 +7,7 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { getOpenBalanceMinor } from '@/domain/requests/advance';
-import { useMyOpenAdvances } from '@/lib/api/my-advances';
+import type { SubmittedRequest } from '@/domain/requests/request';
 import { dayText, moneyText } from '@/lib/format';
 
 import { useRequestSelection } from './RequestSplitView';
@@ -16,10 +16,9 @@ import { useRequestSelection } from './RequestSplitView';
 const COLLAPSED_ROW_COUNT = 2;
 
 /** Lists the member's open advances with their balances. Renders nothing if there are none. */
-export function MyAdvances(): ReactElement | null {
+export function MyAdvances({ advances }: { advances?: SubmittedRequest[] }): ReactElement | null {
   const { t } = useTranslation();
   const { openRequest } = useRequestSelection();
-  const { data: advances } = useMyOpenAdvances();
   // Unlike `useState`, this makes the enclosing list measure its header again.
   const [isExpanded, setIsExpanded] = useLayoutState(false);
   if (!advances?.length) return null;

@@ -9,19 +9,20 @@ import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/layout';
 import { hero } from '@/constants/palette';
 import { getExpectedTransferMinor } from '@/domain/requests/advance';
-import type { SubmittedStatus } from '@/domain/requests/request';
-import { memberBucket, tallyOf } from '@/domain/totals';
-import { useMyOpenAdvances } from '@/lib/api/my-advances';
-import { useTotals } from '@/lib/api/totals';
+import type { SubmittedRequest, SubmittedStatus } from '@/domain/requests/request';
+import { type Tallies, tallyOf } from '@/domain/totals';
 import { moneyText } from '@/lib/format';
-import { useMember, useOrganization } from '@/lib/stores/session';
+import { useOrganization } from '@/lib/stores/session';
+
+interface Props {
+  tallies: Tallies | undefined;
+  advances: SubmittedRequest[] | undefined;
+}
 
 /** The member's totals: to transfer, in review, and open advances (or paid, if none is open). */
-export function OwedHero(): ReactElement {
+export function OwedHero({ tallies, advances }: Props): ReactElement {
   const { t } = useTranslation();
   const { currency } = useOrganization();
-  const { data: tallies } = useTotals(memberBucket(useMember().id));
-  const { data: advances } = useMyOpenAdvances();
   const openAdvances = tallyOf(tallies, 'openAdvances');
   const transferMinor = tallies && advances && getExpectedTransferMinor(tallies, advances);
   const offsetMinor =

@@ -77,6 +77,11 @@ export function buildQuery<Row extends object>(
   );
 }
 
+/** True while any of `queries` awaits its first result. False offline, where none can arrive. */
+export function useIsLoading(...queries: Live<unknown>[]): boolean {
+  return useOnline() && queries.some(({ data, error }) => data === undefined && !error);
+}
+
 /** Starts no listener if `id` is null. */
 export function useLiveDocument<Document extends object>(
   path: Path<Document>,

@@ -70,7 +70,7 @@ export function createRoleHoldersSpec(orgId: string, role: Role, limit: number):
   return { path: paths.members(orgId), where, limit };
 }
 
-function useRoleHolders(role: Role, limit: number): Live<Member[]> {
+export function useRoleHolders(role: Role, limit: number): Live<Member[]> {
   return useLiveList(createRoleHoldersSpec(useMember().orgId, role, limit), { saved: true });
 }
 

@@ -5,7 +5,7 @@ import { paths } from '@/domain/paths';
 import { invoicePdf } from '@/test/fixtures/pdfs';
 import { receiptPhoto } from '@/test/fixtures/photos';
 import { adminDb } from '@/test/support/admin';
-import { expect, test } from '@/test/support/browser';
+import { expect, type OpenPage, test } from '@/test/support/browser';
 import { createAdmin, createCompany } from '@/test/support/company';
 import { listOwnRequests } from '@/test/support/own-requests';
 import { EditorPage } from './pages/editor';
@@ -112,18 +112,18 @@ test('typing at the link of a deleted draft creates a draft with a new id', asyn
   expect(await listOwnRequests(person)).toMatchObject([{ title: 'Parking' }]);
 });
 
-/** Creates a request for 6,000.00 that the manager approved and finance returned for changes. */
-async function createReturnedRequest() {
+/** Edits a request for 6,000.00 that the manager approved and finance returned for changes. */
+async function openReturnedRequest(open: OpenPage) {
   const { employee, manager, finance } = await createCompany({ twoStages: true });
   const request = await submit(employee, { title: 'Flights', amountMinor: 600_000 });
   await requestChanges(finance, await approve(manager, request), 'Add GST bill');
-  return { employee, request, editorPath: `/requests/${request.id}/edit` };
+  const editor = new EditorPage(await open(employee, `/requests/${request.id}/edit`));
+  await expect(editor.text('Farah Khan asked for changes: “Add GST bill”')).toBeVisible();
+  return { employee, request, editor };
 }
 
 test('edits to a returned request stay on the device until the resubmit', async ({ open }) => {
-  const { employee, editorPath } = await createReturnedRequest();
-  const editor = new EditorPage(await open(employee, editorPath));
-  await expect(editor.text('Farah Khan asked for changes: “Add GST bill”')).toBeVisible();
+  const { employee, editor } = await openReturnedRequest(open);
 
   await editor.fill({ title: 'Flights and GST' });
   await editor.remove('receipt.jpg');
@@ -142,8 +142,7 @@ test('edits to a returned request stay on the device until the resubmit', async 
 });
 
 test('discarding edits restores a returned request', async ({ open }) => {
-  const { employee, editorPath } = await createReturnedRequest();
-  const editor = new EditorPage(await open(employee, editorPath));
+  const { editor } = await openReturnedRequest(open);
   await editor.fill({ title: 'Wrong title' });
   await editor.remove('receipt.jpg');
 
@@ -155,8 +154,7 @@ test('discarding edits restores a returned request', async ({ open }) => {
 });
 
 test('a raise above the approved amount is split into a new request', async ({ open }) => {
-  const { employee, request, editorPath } = await createReturnedRequest();
-  const editor = new EditorPage(await open(employee, editorPath));
+  const { employee, request, editor } = await openReturnedRequest(open);
   await editor.fill({ amount: '60,000.00' });
   await editor.submit();
   await expect(editor.text(/^Earlier stages cover up to \$6,000.00/)).toBeVisible();

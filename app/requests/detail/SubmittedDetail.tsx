@@ -103,14 +103,18 @@ export function SubmittedDetail({ request, onBack, onReviewed }: Props): ReactEl
       <BelowFold>
         <Section title={t('requests.timeline.title')}>
           <QueryState query={log} skeletonRows={2}>
-            {() => <Timeline request={request} events={events} />}
+            {() => (
+              <>
+                <Timeline request={request} events={events} />
+                <Button
+                  variant="link"
+                  icon={MessageSquarePlus}
+                  label={t('requests.comment.open')}
+                  onPress={() => openDialog('comment')}
+                />
+              </>
+            )}
           </QueryState>
-          <Button
-            variant="link"
-            icon={MessageSquarePlus}
-            label={t('requests.comment.open')}
-            onPress={() => openDialog('comment')}
-          />
         </Section>
       </BelowFold>
       {dialog && (
