@@ -11,13 +11,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { getMonth } from '@/domain/days';
 import { parsePeriod, type Period } from '@/domain/reports/period';
-import { ORGANIZATION_BUCKET, tallyOf } from '@/domain/totals';
+import { ORGANIZATION_BUCKET, type Tallies, tallyOf } from '@/domain/totals';
 import { useOldestAwaitingPayout, useOldestOpenAdvances } from '@/lib/api/finance-lists';
 import { useIsLoading } from '@/lib/api/live';
-import { useRoleHolders } from '@/lib/api/members';
+import { useMemberSample } from '@/lib/api/members';
 import { useTotals } from '@/lib/api/totals';
 import { useNow } from '@/lib/hooks/use-now';
 import { today } from '@/lib/locale';
@@ -39,7 +38,7 @@ export function DashboardScreen({ route }: Props): ReactElement {
   const organization = useOrganization();
   const now = useNow();
   const totals = useTotals(ORGANIZATION_BUCKET);
-  const financeMembers = useRoleHolders('finance', 1);
+  const financeMembers = useMemberSample('finance');
   const payables = useOldestAwaitingPayout(MAX_PAYABLE_ROWS);
   const advances = useOldestOpenAdvances(MAX_ADVANCE_ROWS);
   // The sections appear together, or a late one would move the controls below it during a tap.
@@ -49,39 +48,41 @@ export function DashboardScreen({ route }: Props): ReactElement {
     navigation.navigate('AllRequests');
   }
 
-  const sections = (
-    <>
-      {financeMembers.data?.length === 0 && <NoFinance />}
-      <NoApprover count={tallyOf(totals.data, 'unrouted').count} />
-      <Columns minWidth={MIN_COLUMN_WIDTH}>
-        <QueryState query={totals}>
-          {(tallies) => (
-            <>
-              <KeyFigures tallies={tallies} />
-              <StatusBreakdown tallies={tallies} />
-            </>
-          )}
-        </QueryState>
-        <AwaitingPayout query={payables} totalCount={tallyOf(totals.data, 'approved').count} />
-      </Columns>
-      <BelowFold>
-        <RowGroup>
-          <ListRow
-            icon={List}
-            tone="navy"
-            title={t('finance.all.title')}
-            subtitle={t('finance.all.hint')}
-            onPress={openAllRequests}
+  function renderSections(tallies: Tallies): ReactElement {
+    return (
+      <>
+        {financeMembers.data?.length === 0 && <NoFinance />}
+        <NoApprover count={tallyOf(tallies, 'unrouted').count} />
+        <Columns minWidth={MIN_COLUMN_WIDTH}>
+          <>
+            <KeyFigures tallies={tallies} />
+            <StatusBreakdown tallies={tallies} />
+          </>
+          <>
+            <AwaitingPayout query={payables} totalCount={tallyOf(tallies, 'approved').count} />
+            <BelowFold>
+              <RowGroup>
+                <ListRow
+                  icon={List}
+                  tone="navy"
+                  title={t('finance.all.title')}
+                  subtitle={t('finance.all.hint')}
+                  onPress={openAllRequests}
+                />
+              </RowGroup>
+              <OpenAdvances query={advances} total={tallyOf(tallies, 'openAdvances')} />
+            </BelowFold>
+          </>
+        </Columns>
+        <BelowFold>
+          <PeriodSection
+            period={parsePeriod(route.params, getMonth(today()))}
+            onChange={(period) => navigation.dispatch(CommonActions.setParams(period))}
           />
-        </RowGroup>
-        <OpenAdvances query={advances} total={tallyOf(totals.data, 'openAdvances')} />
-        <PeriodSection
-          period={parsePeriod(route.params, getMonth(today()))}
-          onChange={(period) => navigation.dispatch(CommonActions.setParams(period))}
-        />
-      </BelowFold>
-    </>
-  );
+        </BelowFold>
+      </>
+    );
+  }
 
   return (
     <Screen
@@ -97,7 +98,9 @@ export function DashboardScreen({ route }: Props): ReactElement {
         />
       }
     >
-      {isLoading ? <Skeleton rows={6} /> : sections}
+      <QueryState query={isLoading ? { ...totals, data: undefined } : totals} skeletonRows={6}>
+        {renderSections}
+      </QueryState>
     </Screen>
   );
 }

@@ -11,7 +11,6 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NextSteps } from '@/components/NextSteps';
 import { dotted, freshnessText } from '@/components/requests/wording';
 import { ChoicePills, type Option } from '@/components/ui/ChoicePills';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -32,8 +31,10 @@ import { useMember, useOrganization } from '@/lib/stores/session';
 
 import { MyAdvances } from './MyAdvances';
 import { MyRequestCard } from './MyRequestCard';
+import { NextSteps } from './NextSteps';
 import { OwedHero } from './OwedHero';
 import { RequestSplitView, useRequestSelection } from './RequestSplitView';
+import { useNextSteps } from './use-next-steps';
 
 /** From the link, so it may be anything. */
 type Params = { status?: string } | undefined;
@@ -51,9 +52,11 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const requests = useWithLocalDrafts(useMyRequests(status), status);
   const totals = useTotals(memberBucket(useMember().id));
   const advances = useMyOpenAdvances();
-  const isHeaderLoading = useIsLoading(totals, advances);
-  // The header's data would move the rows during a tap. Rows saved on the device never wait.
-  const areRowsDeferred = isHeaderLoading && requests.isCurrent;
+  const nextSteps = useNextSteps();
+  const isUnfilteredListLoading = useIsLoading(requests) && !status;
+  // The header and the rows appear together, or the later one would move the other during a tap.
+  const isLoading =
+    useIsLoading(totals, advances) || nextSteps.isLoading || isUnfilteredListLoading;
   const hasNoRequests = !status && requests.data?.length === 0;
 
   const filters: Option<Filter>[] = [
@@ -69,6 +72,22 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
     if (request.status === 'draft') navigate('Editor', { requestId: request.id });
     else openRequest(request.id);
   }
+
+  const header = (
+    <>
+      {!hasNoRequests && <OwedHero tallies={totals.data} advances={advances.data} />}
+      {nextSteps.progress && <NextSteps progress={nextSteps.progress} />}
+      <MyAdvances advances={advances.data} />
+      {!hasNoRequests && (
+        <ChoicePills
+          label={t('requests.home.filter')}
+          options={filters}
+          value={status ?? 'all'}
+          onChange={filterBy}
+        />
+      )}
+    </>
+  );
 
   return (
     <RequestSplitView>
@@ -94,7 +113,7 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
         }
       >
         <LiveList
-          query={areRowsDeferred ? { ...requests, data: undefined } : requests}
+          query={isLoading ? { ...requests, data: undefined } : requests}
           keyOf={({ id }) => id}
           renderItem={(request) => (
             <MyRequestCard
@@ -104,21 +123,7 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
               onOpen={openRow}
             />
           )}
-          header={
-            <>
-              {!hasNoRequests && <OwedHero tallies={totals.data} advances={advances.data} />}
-              <NextSteps />
-              <MyAdvances advances={advances.data} />
-              {!hasNoRequests && !isHeaderLoading && (
-                <ChoicePills
-                  label={t('requests.home.filter')}
-                  options={filters}
-                  value={status ?? 'all'}
-                  onChange={filterBy}
-                />
-              )}
-            </>
-          }
+          header={!isLoading && header}
           empty={
             status ? (
               <EmptyState

@@ -70,30 +70,19 @@ export function createRoleHoldersSpec(orgId: string, role: Role, limit: number):
   return { path: paths.members(orgId), where, limit };
 }
 
-export function useRoleHolders(role: Role, limit: number): Live<Member[]> {
-  return useLiveList(createRoleHoldersSpec(useMember().orgId, role, limit), { saved: true });
-}
-
-// The next three are undefined until they are known.
-
-export function useAnyoneHolds(role: Role): boolean | undefined {
-  return atLeast(1, useRoleHolders(role, 1));
-}
-
-export function useAnyoneHasManager(): boolean | undefined {
-  return atLeast(1, useSample(1, [['managerId', '!=', null]]));
-}
-
-export function useHasColleagues(): boolean | undefined {
-  return atLeast(2, useSample(2, CONDITIONS.active));
-}
-
-function useSample(limit: number, where: Conditions): Live<Member[]> {
-  return useLiveList({ path: paths.members(useMember().orgId), where, limit }, { saved: true });
-}
-
-function atLeast(count: number, { data }: Live<Member[]>): boolean | undefined {
-  return data && data.length >= count;
+/**
+ * Reads just enough members to tell whether there is a second active one, one with a manager, or
+ * one in finance. Starts no listener if `name` is null.
+ */
+export function useMemberSample(name: 'active' | 'withManager' | 'finance' | null): Live<Member[]> {
+  const { orgId } = useMember();
+  const path = paths.members(orgId);
+  const specs = {
+    active: { path, where: CONDITIONS.active, limit: 2 },
+    withManager: { path, where: [['managerId', '!=', null]], limit: 1 },
+    finance: createRoleHoldersSpec(orgId, 'finance', 1),
+  } satisfies Record<string, ListSpec<Member>>;
+  return useLiveList(name && specs[name], { saved: true });
 }
 
 /** Returns a function that counts the pending requests with `id` in `currentApproverIds`. */

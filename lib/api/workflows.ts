@@ -5,6 +5,7 @@ import type { RequestType } from '@/domain/requests/request';
 import { useMember } from '../stores/session';
 import { type Live, useLiveDocument } from './live';
 
-export function useWorkflow(requestType: RequestType): Live<Workflow | null> {
+/** Starts no listener if `requestType` is null. */
+export function useWorkflow(requestType: RequestType | null): Live<Workflow | null> {
   return useLiveDocument(paths.workflows(useMember().orgId), requestType, { saved: true });
 }

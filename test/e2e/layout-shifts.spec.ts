@@ -7,6 +7,7 @@ import { recordMovedControls } from '@/test/support/layout-shifts';
 // A tap is lost if its control moves between the press and the release.
 for (const [screenName, user, path, expectedText] of [
   ['Home', 'employee', '/', 'Hotel'],
+  ['a new admin’s Home', 'admin', '/', 'No requests yet'],
   ['a request', 'employee', '/requests/:approved', 'Add a comment'],
   ['the Dashboard', 'finance', '/dashboard', 'Money out'],
 ] as const) {

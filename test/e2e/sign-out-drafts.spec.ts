@@ -22,7 +22,7 @@ async function createDraft(editor: EditorPage, title: string): Promise<void> {
 async function signOutPastWarning(editor: EditorPage): Promise<void> {
   await editor.page.getByRole('tab', { name: 'Settings' }).click();
   await editor.button('Sign out').click();
-  await expect(editor.text(/^1 draft has changes that are only on this device/)).toBeVisible();
+  await expect(editor.text(/^1 request has changes that are only on this device/)).toBeVisible();
   await editor.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(editor.button('Sign in')).toBeVisible();
 }
@@ -73,6 +73,8 @@ test('sign-out removes the device’s copy of an uploaded file', async ({ open }
   const admin = await createAdmin();
   const page = await open(admin);
   const editor = new EditorPage(page);
+  // A reading would edit the draft again after it has synced.
+  await interceptNextRequest(page, ENDPOINTS.readReceipt);
   await createDraft(editor, 'Hotel');
   await expect(editor.button(/Hotel.*Synced/)).toBeVisible();
 

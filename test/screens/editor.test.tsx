@@ -96,7 +96,7 @@ test('a denied camera links to the system settings', async () => {
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-test('a picked photo stays in the document directory until it is uploaded', async () => {
+test('a photo picked offline is uploaded after a restart that clears the cache', async () => {
   const person = await createAdmin();
   const cachedPhoto = await createCachedPhoto();
   jest.mocked(launchImageLibraryAsync).mockResolvedValue(createPickerResult(cachedPhoto));
@@ -114,7 +114,19 @@ test('a picked photo stays in the document directory until it is uploaded', asyn
   await setOffline(false);
 
   expect(await screen.findByText(/^Synced/)).toBeOnTheScreen();
-  await waitFor(() => expect(countStoredFiles(person)).toBe(0));
+});
+
+test('a photo stays in the document directory until its draft is submitted', async () => {
+  const { employee } = await createCompany();
+  jest.mocked(launchCameraAsync).mockResolvedValue(createPickerResult(await createCachedPhoto()));
+  await renderApp(employee);
+  await pressButton('Scan');
+  await screen.findByText(/^Read from the receipt/);
+  expect(countStoredFiles(employee)).toBe(1);
+
+  await pressButton('Submit');
+
+  await waitFor(() => expect(countStoredFiles(employee)).toBe(0));
 });
 
 test('several library photos become one draft each', async () => {

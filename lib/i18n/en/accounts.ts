@@ -11,9 +11,9 @@ export const accounts = {
     action: 'Sign out',
     unsyncedTitle: 'Sign out before everything has synced?',
     unsynced_one:
-      '{{count}} draft has changes that are only on this device. They stay here, and sync the next time you sign in on it.',
+      '{{count}} request has changes that are only on this device. They’ll be here when you sign in on it again.',
     unsynced_other:
-      '{{count}} drafts have changes that are only on this device. They stay here, and sync the next time you sign in on it.',
+      '{{count}} requests have changes that are only on this device. They’ll be here when you sign in on it again.',
   },
   signIn: {
     tagline: 'Snap the receipt. Get paid back.',

@@ -8,14 +8,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { holds } from '@/domain/organization/member';
-import { useAnyoneHasManager, useAnyoneHolds, useHasColleagues } from '@/lib/api/members';
-import { useWorkflow } from '@/lib/api/workflows';
-import { markNextSteps, useNextStepMarks } from '@/lib/stores/next-steps';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { markNextSteps } from '@/lib/stores/next-steps';
 import { useMember } from '@/lib/stores/session';
 
-import { IconButton } from './ui/IconButton';
-import { ListRow, RowGroup } from './ui/ListRow';
+import type { SetupProgress } from './use-next-steps';
 
 const STEPS = [
   { name: 'invite', icon: UserPlus },
@@ -24,28 +22,15 @@ const STEPS = [
   { name: 'workflows', icon: GitBranch },
 ] as const;
 
-/** What an admin has yet to set up. Nobody else sees it, and it goes once all is done. */
-export function NextSteps(): ReactElement | null {
-  const member = useMember();
-  const hidden = useNextStepMarks((marks) => marks[member.orgId]?.hidden);
-  return holds(member, 'admin') && !hidden ? <Checklist orgId={member.orgId} /> : null;
-}
-
-function Checklist({ orgId }: { orgId: string }): ReactElement | null {
+/** The admin's setup checklist. Renders nothing once every step is done. */
+export function NextSteps({ progress }: { progress: SetupProgress }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workflowsSeen = useNextStepMarks((marks) => marks[orgId]?.workflowsSeen);
-  const workflow = useWorkflow('reimbursement').data;
-  const done = {
-    invite: useHasColleagues(),
-    managers: useAnyoneHasManager(),
-    finance: useAnyoneHolds('finance'),
-    workflows: workflow ? workflowsSeen || workflow.version > 1 : undefined,
-  };
-  const count = STEPS.filter(({ name }) => done[name]).length;
-  if (count === STEPS.length || Object.values(done).includes(undefined)) return null;
+  const { orgId } = useMember();
+  const count = STEPS.filter(({ name }) => progress[name]).length;
+  if (count === STEPS.length) return null;
 
-  const open: Record<keyof typeof done, () => void> = {
+  const open: Record<keyof SetupProgress, () => void> = {
     invite: () => navigation.navigate('Invites'),
     managers: () => navigation.navigate('Members', { show: 'noManager' }),
     finance: () => navigation.navigate('Members'),
@@ -71,10 +56,10 @@ function Checklist({ orgId }: { orgId: string }): ReactElement | null {
       {STEPS.map(({ name, icon }) => (
         <ListRow
           key={name}
-          icon={done[name] ? Check : icon}
-          tone={done[name] ? 'green' : 'gold'}
+          icon={progress[name] ? Check : icon}
+          tone={progress[name] ? 'green' : 'gold'}
           title={t(`admin.nextSteps.${name}.title`)}
-          subtitle={done[name] ? t('common.done') : t(`admin.nextSteps.${name}.why`)}
+          subtitle={progress[name] ? t('common.done') : t(`admin.nextSteps.${name}.why`)}
           onPress={open[name]}
         />
       ))}
