@@ -2,6 +2,7 @@ import {
   type DocumentReference,
   onSnapshot,
   type Query,
+  type QuerySnapshot,
   type SnapshotMetadata,
   type Unsubscribe,
 } from 'firebase/firestore';
@@ -40,15 +41,20 @@ export function listenToDocument<Document>(
   );
 }
 
+/** Converts only the changed documents of each snapshot, because a list may hold thousands. */
 export function listenToQuery<Document>(
   query: Query<Document>,
   listener: Listener<Document[]>,
 ): Unsubscribe {
-  return onSnapshot(
-    query,
-    OPTIONS,
-    (snapshot) =>
-      deliver(snapshot.metadata, () => snapshot.docs.map((row) => row.data()), listener),
-    listener.onError,
-  );
+  const rows: Document[] = [];
+
+  function applySnapshot(snapshot: QuerySnapshot<Document>): void {
+    for (const { type, doc, oldIndex, newIndex } of snapshot.docChanges()) {
+      if (type !== 'added') rows.splice(oldIndex, 1);
+      if (type !== 'removed') rows.splice(newIndex, 0, doc.data());
+    }
+    deliver(snapshot.metadata, () => [...rows], listener);
+  }
+
+  return onSnapshot(query, OPTIONS, applySnapshot, listener.onError);
 }
