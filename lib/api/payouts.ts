@@ -59,28 +59,46 @@ export function useFetchAllAwaitingPayout(): UseMutationResult<SubmittedRequest[
   });
 }
 
-export function useFetchPayableSelection(): UseMutationResult<PayableSelection, Error, string[]> {
+export function useFetchPayableSelection(): UseMutationResult<
+  PayableSelection,
+  Error,
+  SubmittedRequest[]
+> {
   const firestore = useFirestore();
   const member = useMember();
   return useMutation({
-    mutationFn: (requestIds) => fetchPayableSelection(firestore, member, requestIds),
+    mutationFn: (selection) => fetchPayableSelection(firestore, member, selection),
   });
+}
+
+/**
+ * Returns the current version of each request in `selection` that is still approved. One range
+ * query replaces an `in` query per 30 ids, and spans only rows that the list has already loaded.
+ */
+async function refetchApproved(
+  firestore: Firestore,
+  orgId: string,
+  selection: SubmittedRequest[],
+): Promise<SubmittedRequest[]> {
+  const selectedIds = new Set(selection.map(({ id }) => id));
+  const approvalTimes = selection.flatMap(({ approvedAt }) => approvedAt ?? []);
+  const requests = await fetchAllRows(firestore, {
+    ...createAwaitingPayoutSpec(orgId),
+    startAt: new Date(Math.min(...approvalTimes)),
+    endAt: new Date(Math.max(...approvalTimes)),
+  });
+  return requests.filter(({ id }) => selectedIds.has(id));
 }
 
 /** Omits requests that the server would refuse, so that they never reach the transfer list. */
 async function fetchPayableSelection(
   firestore: Firestore,
   member: Member,
-  requestIds: string[],
+  selection: SubmittedRequest[],
 ): Promise<PayableSelection> {
   const { orgId } = member;
   const [approvedRequests, financeMembers] = await Promise.all([
-    fetchRowsByField<SubmittedRequest>(
-      firestore,
-      { path: paths.requests(orgId), where: [['status', '==', 'approved']] },
-      'id',
-      requestIds,
-    ),
+    refetchApproved(firestore, orgId, selection),
     fetchRows(firestore, createRoleHoldersSpec(orgId, 'finance', 2)),
   ]);
   const requests = approvedRequests
@@ -92,5 +110,5 @@ async function fetchPayableSelection(
     fetchOpenAdvances(firestore, orgId, submitterIds),
     fetchRowsByField(firestore, { path: paths.members(orgId) }, 'id', submitterIds),
   ]);
-  return { requests, excludedCount: requestIds.length - requests.length, openAdvances, submitters };
+  return { requests, excludedCount: selection.length - requests.length, openAdvances, submitters };
 }

@@ -75,6 +75,22 @@ test('finance: Select all includes requests beyond the loaded page', async ({ op
   await expect(finance.page.getByText('21 selected · $231.00')).toBeVisible();
 });
 
+test('finance: Pay many leaves out a request that lies between two selected ones', async ({
+  open,
+}) => {
+  const company = await createCompany();
+  await submitAndApprove(company, { title: 'Hotel', amountMinor: 55_000 });
+  await submitAndApprove(company, { title: 'Train', amountMinor: 5_800 });
+  await submitAndApprove(company, { title: 'Monitor', amountMinor: 20_000 });
+  const finance = new FinancePage(await open(company.finance, '/finance/pay'));
+
+  await finance.page.getByRole('checkbox', { name: 'Monitor' }).click();
+  await finance.page.getByRole('checkbox', { name: 'Hotel' }).click();
+  await finance.getButton('Continue').click();
+
+  await expect(finance.getGroup('Total')).toContainText('$750.00');
+});
+
 test('finance: a request paid during the review is reported and left out of the transfer list', async ({
   open,
 }) => {

@@ -55,7 +55,7 @@ export function SelectStep({ selectedRequests, onChange, onContinue }: Props): R
   }
 
   function continueToReview(): void {
-    fetchPayable.mutate([...selectedIds], { onSuccess: (payable) => onContinue(payable) });
+    fetchPayable.mutate(selectedRequests, { onSuccess: (payable) => onContinue(payable) });
   }
 
   return (
