@@ -31,9 +31,7 @@ export async function openDrafts(
   signal.addEventListener('abort', () => {
     stopWatching();
     stopSyncing();
-    for (const draft of Object.values(useDrafts.getState().drafts))
-      void releaseUploadedFiles(draft);
-    useDrafts.setState(useDrafts.getInitialState());
+    closeDrafts();
   });
 
   if (Platform.OS === 'android') await (await import('./recover-photos')).recoverPhotos(owner.uid);
@@ -42,4 +40,13 @@ export async function openDrafts(
 function showSaved(draft: LocalDraft): void {
   setEntry('written', draft.id, true);
   setEntry('drafts', draft.id, draft);
+}
+
+function closeDrafts(): void {
+  const { drafts, written } = useDrafts.getState();
+  for (const draft of Object.values(drafts)) {
+    // After a failed write, the stored draft may still list these files as not uploaded.
+    if (written[draft.id]) void releaseUploadedFiles(draft);
+  }
+  useDrafts.setState(useDrafts.getInitialState());
 }
