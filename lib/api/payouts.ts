@@ -72,8 +72,8 @@ export function useFetchPayableSelection(): UseMutationResult<
 }
 
 /**
- * Returns the current version of each request in `selection` that is still approved. One range
- * query replaces an `in` query per 30 ids, and spans only rows that the list has already loaded.
+ * Returns the current version of each request in `selection` that is still approved. The range
+ * spans only rows that the list has already loaded.
  */
 async function refetchApproved(
   firestore: Firestore,

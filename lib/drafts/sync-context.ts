@@ -18,10 +18,10 @@ export function current({ id, signal }: Sync): LocalDraft {
   return (signal.aborted ? undefined : heldDraft(id)) ?? refuse('alreadyUpdated');
 }
 
-export function amend(
+export async function amend(
   sync: Sync,
   change: (draft: LocalDraft) => Partial<LocalDraft>,
-): Promise<boolean> {
+): Promise<void> {
   const draft = current(sync);
-  return storeDraft({ ...draft, ...change(draft) });
+  await storeDraft({ ...draft, ...change(draft) });
 }

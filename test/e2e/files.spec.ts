@@ -100,7 +100,7 @@ test('files: an open file stays open when its upload ends', async ({ open }) => 
   await viewer.enterPassword(PDF_PASSWORD);
 
   await (await upload.waitForRoute()).continue();
-  await editor.waitForUploads();
+  await expect(editor.text('Synced')).toBeVisible();
 
   await expect(viewer.getPdfPage('Harbour View Hotel')).toBeVisible();
 });
@@ -110,7 +110,7 @@ test('offline: an uploaded file still opens in its draft', async ({ open }) => {
   const viewer = new ViewerPage(editor.page);
   await serveBundlesOffline(editor.page);
   await editor.attach({ name: 'lunch.jpg', buffer: await receiptPhoto() });
-  await editor.waitForUploads();
+  await expect(editor.text('Synced')).toBeVisible();
 
   await goOffline(editor.page);
 
@@ -120,7 +120,7 @@ test('offline: an uploaded file still opens in its draft', async ({ open }) => {
 test('files: a submitter in Chromium sees a HEIC once it is uploaded', async ({ open }) => {
   const editor = await openEditor(open);
   await editor.attach({ name: 'IMG_0001.HEIC', buffer: await heicPhoto() });
-  await editor.waitForUploads();
+  await expect(editor.text('Synced')).toBeVisible();
 
   await expectUprightPhoto(new ViewerPage(editor.page), 'IMG_0001.HEIC');
 });

@@ -89,10 +89,6 @@ export class EditorPage {
     await expect(tiles).toHaveCount(before + files.length);
   }
 
-  async waitForUploads() {
-    await expect(this.text('Synced')).toBeVisible();
-  }
-
   async remove(name: string) {
     await this.button(`Remove ${name}`).click();
     await this.button('Remove').click();
