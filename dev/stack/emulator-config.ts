@@ -1,7 +1,8 @@
-import { readFileSync, watchFile, writeFileSync } from 'node:fs';
+import { readFileSync, unwatchFile, watchFile, writeFileSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ROOT, type LocalStack } from './local-stacks';
+import { onExit } from './script';
 import { temporaryFolder } from './temporary-folder';
 
 const RULES_FILE = 'firestore.rules';
@@ -19,6 +20,7 @@ export function mirrorRules(stack: LocalStack): void {
   watchFile(sourcePath, { interval: 500 }, (stats) => {
     if (stats.isFile()) copyRules();
   });
+  onExit(() => unwatchFile(sourcePath));
 }
 
 /** Writes the stack's own firebase.json, and the parameters of its functions. */

@@ -60,7 +60,9 @@ async function launch(stack: LocalStack): Promise<Interface> {
   child.stdout?.pipe(output, { end: false });
   child.stderr?.pipe(output, { end: false });
   output.pipe(createWriteStream(log));
-  void exitCode.then(() => fail(new Problem(`The emulators stopped. ${seeLog}`)));
+  void exitCode.then(() => {
+    if (!child.killed) fail(new Problem(`The emulators stopped. ${seeLog}`));
+  });
 
   const lines = createInterface({ input: output });
   return new Promise((resolve, reject) => {

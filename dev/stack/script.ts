@@ -13,10 +13,22 @@ export function onExit(cleanUp: () => unknown): void {
   cleanUps.push(cleanUp);
 }
 
+async function runCleanUps(keptCount = 0): Promise<void> {
+  while (cleanUps.length > keptCount) await cleanUps.pop()?.();
+}
+
+/** Runs `task`, and then stops all that it started. Scopes must not overlap. */
+export async function runInScope<Result>(task: () => Promise<Result>): Promise<Result> {
+  const outerCount = cleanUps.length;
+  const result = await task();
+  await runCleanUps(outerCount);
+  return result;
+}
+
 export async function exit(code: number): Promise<void> {
   if (exiting) return;
   exiting = true;
-  while (cleanUps.length > 0) await cleanUps.pop()?.();
+  await runCleanUps();
   process.exit(code);
 }
 
@@ -41,6 +53,7 @@ export interface Program {
 
 /** Starts a program that ends with the script at the latest. */
 export function start(command: string, args: string[], options: Options = {}): Program {
+  if (exiting) throw new Error(`Cannot start "${command}" while the script is exiting`);
   const env = { ...process.env, ...options.env };
   const child = spawn(command, args, { cwd: ROOT, stdio: 'inherit', ...options, env });
   const exitCode = once(child, 'exit').then(() => child.exitCode ?? 1);

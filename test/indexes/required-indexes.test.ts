@@ -24,7 +24,7 @@ async function fetchRequiredIndexes(): Promise<CompositeIndex[]> {
   }));
 }
 
-test('firestore.indexes.json covers every query that the other suites ran', async () => {
+test('firestore.indexes.json covers every query that the preceding tests ran', async () => {
   const requiredIndexes = await fetchRequiredIndexes();
 
   const missingIndexes = requiredIndexes.filter((index) => !isCovered(index, DECLARED_INDEXES));

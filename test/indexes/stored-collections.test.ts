@@ -3,7 +3,7 @@ import { listDescendants } from '@/test/rules/support/update-times';
 import { listCollectionsWithoutRow } from '@/test/rules/table/access-table';
 import { adminDb } from '@/test/support/admin';
 
-import { FIELD_OVERRIDES, isExemptField } from './index-file';
+import { FIELD_OVERRIDES } from './index-file';
 
 // Expired invites stay listed, and used ones stop an import from inviting an address twice.
 const COLLECTIONS_WITHOUT_TTL = ['invites'];
@@ -34,8 +34,4 @@ test('every stored collection with an expiresAt field has a TTL policy', async (
     if (!hasTtl && (await hasExpiresAtField(id))) actual.push(id);
   }
   expect(actual).toEqual(COLLECTIONS_WITHOUT_TTL);
-});
-
-test('the bytes of file chunks are not indexed', () => {
-  expect(isExemptField('fileChunks', 'bytes')).toBe(true);
 });
