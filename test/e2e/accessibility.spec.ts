@@ -14,13 +14,8 @@ const LAYOUTS = [
   { viewsByUser: WIDE_VIEWS, viewport: { width: 1280, height: 800 } },
 ];
 
-// One worker runs this file, so the company is created once. Each test opens up to 25 views.
-test.describe.configure({ mode: 'default', timeout: 300_000 });
-
-let company: LongTextCompany;
-test.beforeAll(async () => {
-  company = await createLongTextCompany();
-});
+// Each test opens up to 25 views.
+test.describe.configure({ timeout: 600_000 });
 
 async function listViolations(page: Page): Promise<string[]> {
   // Legacy mode avoids opening an extra page per run, which only cross-origin frames need.
@@ -47,6 +42,8 @@ for (const { viewsByUser, viewport } of LAYOUTS) {
     test(`accessibility: the ${user} views at ${viewport.width} points pass WCAG A and AA`, async ({
       open,
     }) => {
+      // Not shared: the emulator reruns the listeners of every earlier page load on each write.
+      const company = await createLongTextCompany();
       const person = user === 'signedOut' ? null : company[user as keyof LongTextCompany];
       const page = await open(person, '/', { viewport });
       // Accepts the browser's prompt about unsaved edits when the next view loads.

@@ -107,8 +107,9 @@ test('wide: rotating a phone keeps the full-screen receipt open', async ({ open 
 });
 
 test('wide: approving a request closes its detail', async ({ open }) => {
-  const request = await submit(company.employee, { type: 'advance', title: 'Site survey' });
-  const page = await open(company.manager, `/inbox?selected=${request.id}`, DESKTOP);
+  const { employee, manager } = await createCompany();
+  const request = await submit(employee, { type: 'advance', title: 'Site survey' });
+  const page = await open(manager, `/inbox?selected=${request.id}`, DESKTOP);
 
   await page.getByRole('button', { name: 'Approve', exact: true }).press('Enter');
 
@@ -211,7 +212,7 @@ test('wide: Escape closes a menu and returns the focus to its button', async ({ 
 });
 
 test('wide: Escape closes a sheet and returns the focus to its button', async ({ open }) => {
-  const { employee, manager, finance } = company;
+  const { employee, manager, finance } = await createCompany();
   const request = await approve(
     manager,
     await submit(employee, { type: 'advance', title: 'Trade fair' }),
