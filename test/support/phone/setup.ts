@@ -5,7 +5,6 @@ import { Dimensions, Platform } from 'react-native';
 
 // React Native loads components on first use. With an empty Jest cache, each is transformed then.
 configure({ asyncUtilTimeout: 90_000 });
-jest.setTimeout(300_000);
 
 // The preset's default is 750 points wide, which selects the tablet layout.
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
