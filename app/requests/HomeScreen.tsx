@@ -24,7 +24,7 @@ import { useIsLoading } from '@/lib/api/live';
 import { useMyOpenAdvances } from '@/lib/api/my-advances';
 import { useMyRequests } from '@/lib/api/request-lists';
 import { useTotals } from '@/lib/api/totals';
-import { useWithLocalDrafts } from '@/lib/drafts/use-drafts';
+import { useUnsyncedCount, useWithLocalDrafts } from '@/lib/drafts/use-drafts';
 import { useNow } from '@/lib/hooks/use-now';
 import { newId } from '@/lib/new-id';
 import { useMember, useOrganization } from '@/lib/stores/session';
@@ -54,9 +54,11 @@ export function HomeScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const advances = useMyOpenAdvances();
   const nextSteps = useNextSteps();
   const isUnfilteredListLoading = useIsLoading(requests) && !status;
+  const isHeaderLoading = useIsLoading(totals, advances) || nextSteps.isLoading;
+  const hasUnsyncedDrafts = useUnsyncedCount() > 0;
   // The header and the rows appear together, or the later one would move the other during a tap.
-  const isLoading =
-    useIsLoading(totals, advances) || nextSteps.isLoading || isUnfilteredListLoading;
+  // Unsynced drafts do not wait, because the server may be unreachable.
+  const isLoading = (isHeaderLoading || isUnfilteredListLoading) && !hasUnsyncedDrafts;
   const hasNoRequests = !status && requests.data?.length === 0;
 
   const filters: Option<Filter>[] = [

@@ -2,6 +2,8 @@ import { rm, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { saveDraft } from '@/dev/client/drafts';
 import { submit } from '@/dev/client/requests';
+import { testStack } from '@/dev/stack/local-stacks';
+import { urlOf } from '@/dev/stack/stack';
 import { receiptPhoto } from '@/test/fixtures/photos';
 import { expect, test } from '@/test/support/browser';
 import { createAdmin, createCompany } from '@/test/support/company';
@@ -60,6 +62,22 @@ test('offline: the app starts from its cached list and shows when it was updated
 
   await expect(editor.button(/Hotel/)).toBeVisible();
   await expect(editor.text(/^Acme · last updated/)).toBeVisible();
+});
+
+test('offline: Home shows a local draft without a cached list or a reachable server', async ({
+  open,
+}) => {
+  const page = await open(await createAdmin());
+  const editor = new EditorPage(page);
+  await editor.button('New').click();
+  await page.route(`${urlOf(testStack, 'firestore')}/**`, (route) => route.abort());
+  await editor.fill({ title: 'Taxi' });
+  await expect(editor.text(/^(Saved on|On) this device/)).toBeVisible();
+
+  await page.addInitScript(() => localStorage.removeItem('lists'));
+  await page.goto('/');
+
+  await expect(editor.button(/Taxi/)).toBeVisible();
 });
 
 test('offline: a delete survives a restart and syncs on reconnecting', async ({ open }) => {
