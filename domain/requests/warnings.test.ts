@@ -29,6 +29,20 @@ test('warns of a file that another request has', () => {
   expect(warnings).toEqual([{ kind: 'duplicateFile', reference: 'R-444444' }]);
 });
 
+test('names the duplicate file of a request that has other files too', () => {
+  const attachments = [
+    createAttachment({ id: 'hotel', fileName: 'hotel.pdf', sha256: 'other' }),
+    createAttachment({ id: 'taxi', fileName: 'taxi.jpg' }),
+  ];
+  const { warnings } = createPendingRequest(
+    { amountMinor: 500 },
+    { attachments, possibleDuplicates: [existing] },
+  );
+  expect(warnings).toEqual([
+    { kind: 'duplicateFile', reference: 'R-444444', fileNames: ['taxi.jpg'] },
+  ]);
+});
+
 test('warns of the same submitter, date and amount', () => {
   const attachments = [createAttachment({ sha256: 'other' })];
   const { warnings } = createPendingRequest({}, { attachments, possibleDuplicates: [existing] });

@@ -8,7 +8,9 @@ import type { Submission } from './submission';
 
 /** Shown to reviewers and never blocking. Exposes only the `reference` of another request. */
 export type Warning =
-  | { kind: 'duplicateFile' | 'duplicateExpense'; reference: string }
+  // `fileNames` are this request's matching files. It is omitted if all of them match.
+  | { kind: 'duplicateFile'; reference: string; fileNames?: string[] }
+  | { kind: 'duplicateExpense'; reference: string }
   | { kind: 'aboveCategoryLimit'; limitMinor: number }
   | { kind: 'aboveReceiptTotal'; receiptTotalMinor: number };
 
@@ -40,12 +42,16 @@ export function listWarnings(submission: Submission, submitterId: string): Warni
 }
 
 function listDuplicateWarnings(submission: Submission, submitterId: string): Warning[] {
-  const fileKeys = submission.attachments.map(getFileKey);
-  const expenseKey = getExpenseKey(submission.fields, submitterId);
+  const { attachments, fields, possibleDuplicates } = submission;
+  const expenseKey = getExpenseKey(fields, submitterId);
   const warnings: Warning[] = [];
-  for (const { reference, duplicateKeys } of submission.possibleDuplicates) {
-    if (duplicateKeys.some((key) => fileKeys.includes(key))) {
-      warnings.push({ kind: 'duplicateFile', reference });
+  for (const { reference, duplicateKeys } of possibleDuplicates) {
+    const fileNames = attachments
+      .filter((attachment) => duplicateKeys.includes(getFileKey(attachment)))
+      .map(({ fileName }) => fileName);
+    if (fileNames.length > 0) {
+      const isPartialMatch = fileNames.length < attachments.length;
+      warnings.push({ kind: 'duplicateFile', reference, ...(isPartialMatch && { fileNames }) });
     }
     if (duplicateKeys.includes(expenseKey)) warnings.push({ kind: 'duplicateExpense', reference });
   }

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 
+import { dotted } from '@/components/requests/wording';
 import { Notice } from '@/components/ui/Notice';
 import { findDelegation } from '@/domain/requests/permissions';
 import type { SubmittedRequest } from '@/domain/requests/request';
@@ -38,8 +39,12 @@ export function ReviewNotices({ request }: { request: SubmittedRequest }): React
 function formatWarning(warning: Warning, currency: string): string {
   switch (warning.kind) {
     case 'duplicateFile':
+      return dotted(
+        t('requests.warning.duplicateFile', { reference: warning.reference }),
+        ...(warning.fileNames ?? []),
+      );
     case 'duplicateExpense':
-      return t(`requests.warning.${warning.kind}`, { reference: warning.reference });
+      return t('requests.warning.duplicateExpense', { reference: warning.reference });
     case 'aboveCategoryLimit':
       return t('requests.warning.aboveCategoryLimit', {
         amount: moneyText(warning.limitMinor, currency),
