@@ -26,6 +26,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: requireChromium(),
+      // Playwright's handler would exit a script before it has stopped the emulators.
+      handleSIGINT: false,
       // Nothing leaves this computer, not even Firestore's own check for a connection.
       args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
     },

@@ -7,7 +7,7 @@ import { bundleFunctions } from '@/functions/bundle';
 import { createMailbox } from '../mailbox';
 import { emulatorEnvironment, mirrorRules, writeEmulatorConfig } from './emulator-config';
 import { ROOT, type LocalStack } from './local-stacks';
-import { isListening, requireFreePorts, requireProgram } from './prerequisites';
+import { isListening, requireFreePorts, requireProgram, waitForFreePort } from './prerequisites';
 import { fail, onExit, Problem, start } from './script';
 import { PROJECT_ID, urlOf } from './stack';
 
@@ -48,6 +48,8 @@ async function checkPrerequisites({ ports }: LocalStack): Promise<void> {
 }
 
 async function launch(stack: LocalStack): Promise<Interface> {
+  // The CLI waits only 4 s for Java to exit, and the next start needs its port.
+  onExit(() => waitForFreePort(stack.ports.firestore));
   const { child, exitCode } = start(
     'firebase',
     ['emulators:start', '--project', PROJECT_ID, '--only', 'auth,firestore,functions'],

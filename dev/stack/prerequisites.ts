@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { Problem } from './script';
 
 const BROWSERS = [
@@ -42,6 +43,12 @@ export async function isListening(port: number): Promise<boolean> {
   } finally {
     socket.destroy();
   }
+}
+
+/** Resolves once `port` is free or `timeoutMs` has elapsed. */
+export async function waitForFreePort(port: number, timeoutMs = 30_000): Promise<void> {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline && (await isListening(port))) await setTimeout(200);
 }
 
 export async function requireFreePorts(ports: number[]): Promise<void> {
