@@ -35,7 +35,7 @@ test('names the duplicate file of a request that has other files too', () => {
     createAttachment({ id: 'taxi', fileName: 'taxi.jpg' }),
   ];
   const { warnings } = createPendingRequest(
-    { amountMinor: 500 },
+    { amountMinor: 500, attachmentIds: ['hotel', 'taxi'] },
     { attachments, possibleDuplicates: [existing] },
   );
   expect(warnings).toEqual([
