@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 200, padding: space.md },
-  message: { flex: 1 },
+  // Without `minWidth`, a browser does not break a long file name or URL.
+  message: { flex: 1, minWidth: 0 },
   action: {
     minHeight: TOUCH_TARGET,
     maxWidth: '100%',
