@@ -65,8 +65,6 @@ module.exports = {
     ),
     phoneProject('ios'),
     phoneProject('android'),
-    nodeProject('indexes', [
-      '<rootDir>/test/indexes/{required-indexes,stored-collections}.test.ts',
-    ]),
+    nodeProject('indexes', ['<rootDir>/test/indexes/**/*.test.ts', '!**/index-*.test.ts']),
   ],
 };
